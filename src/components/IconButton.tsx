@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { RADIUS, SIZE } from '../theme/tokens';
+import { createStyleHook } from '../theme/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  isDisabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A round button for headers and maps. */
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  isDisabled,
+  style,
+}: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable label={label} onPress={onPress} disabled={isDisabled} style={[styles.button, style]}>
+      <Icon name={icon} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  button: {
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+}));
