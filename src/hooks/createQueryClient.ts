@@ -1,0 +1,16 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+/**
+ * Queries read the local database, so they never wait for a network and go stale only after a
+ * mutation. A query whose result cannot change under its key opts out with `staleTime: 'static'`.
+ */
+export function createQueryClient(): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
+    mutationCache: new MutationCache({ onSettled: () => void queryClient.invalidateQueries() }),
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  return queryClient;
+}

@@ -1,0 +1,3 @@
+export function useIsRecording(): boolean {
+  return false;
+}

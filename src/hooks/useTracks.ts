@@ -1,0 +1,49 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { Coordinate, RoutePoint, Track, TrackSummary } from '../domain/model';
+import { useServices } from './useServices';
+
+const PAGE_TRACK_COUNT = 10;
+
+/** Pages through the tracks by their last date, or by the distance from `origin` to their start. */
+export function useTrackList(
+  origin: Coordinate | null = null,
+): UseInfiniteQueryResult<TrackSummary[]> {
+  const { tracks } = useServices();
+  return useInfiniteQuery({
+    queryKey: ['tracks', origin],
+    queryFn: ({ pageParam: offset }) =>
+      tracks.listTracks({ offset, limit: PAGE_TRACK_COUNT }, origin),
+    initialPageParam: 0,
+    getNextPageParam: (lastPage, pages) =>
+      lastPage.length < PAGE_TRACK_COUNT ? null : pages.length * PAGE_TRACK_COUNT,
+    select: ({ pages }) => pages.flat(),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** The data is null when `trackId` is null or the track was deleted. */
+export function useTrack(trackId: string | null): UseQueryResult<TrackSummary | null> {
+  const { tracks } = useServices();
+  return useQuery({
+    queryKey: ['track', trackId],
+    queryFn: () => (trackId === null ? null : tracks.getTrack(trackId)),
+  });
+}
+
+export function useTrackRoute(track: Track): UseQueryResult<RoutePoint[]> {
+  const { tracks } = useServices();
+  return useQuery({
+    // A route changes only when its session is trimmed, which changes `distanceM`.
+    queryKey: ['route', track.id, track.distanceM],
+    queryFn: () => tracks.getRoute(track.id),
+    staleTime: 'static',
+    structuralSharing: false,
+  });
+}
