@@ -2,6 +2,8 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useMutation,
+  type UseMutationResult,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -46,4 +48,14 @@ export function useTrackRoute(track: Track): UseQueryResult<RoutePoint[]> {
     staleTime: 'static',
     structuralSharing: false,
   });
+}
+
+export function useRenameTrack(trackId: string): UseMutationResult<void, Error, string> {
+  const { tracks } = useServices();
+  return useMutation({ mutationFn: (name) => tracks.renameTrack(trackId, name) });
+}
+
+export function useDeleteTrack(trackId: string): UseMutationResult<void, Error, void> {
+  const { tracks } = useServices();
+  return useMutation({ mutationFn: () => tracks.deleteTrack(trackId) });
 }

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ACTIVITY_APPEARANCE } from '../../components/appearance';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Figure, FigureRow } from '../../components/Figure';
+import { formatDistance, formatDuration, formatLength, NO_VALUE } from '../../domain/format';
+import type { RoutePoint, Session, TrackSummary } from '../../domain/model';
+import { useUnits } from '../../hooks/useSettings';
+import { SPACING } from '../../theme/tokens';
+import { BestTimeCard } from './BestTimeCard';
+import { RouteElevationCard } from './RouteElevationCard';
+
+/** A longer name is set in smaller type. */
+const MAX_TITLE_LENGTH = 24;
+
+interface TrackOverviewProps {
+  track: TrackSummary;
+  /** Undefined while it loads. */
+  route: readonly RoutePoint[] | undefined;
+  sessions: readonly Session[];
+}
+
+/** The name, statistics, main actions and chart of a track. */
+export function TrackOverview({ track, route, sessions }: TrackOverviewProps): ReactElement {
+  const navigation = useNavigation();
+  const units = useUnits();
+  const hasElevation = route?.some(({ ele }) => ele !== null) ?? true;
+
+  function openSetup(mode: 'race' | 'navigate'): void {
+    navigation.navigate('RecordingSetup', { mode, trackId: track.id });
+  }
+
+  return (
+    <View style={styles.overview}>
+      <AppText variant={track.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
+        {track.name}
+      </AppText>
+      <FigureRow>
+        <Figure
+          label={ACTIVITY_APPEARANCE[track.activityType].label}
+          measure={formatDistance(track.distanceM, units)}
+        />
+        <Figure label="Ascent" measure={formatLength(hasElevation ? track.ascentM : null, units)} />
+        <Figure
+          label="Best time"
+          measure={track.bestTimeS === null ? NO_VALUE : formatDuration(track.bestTimeS)}
+        />
+        <Figure label="Sessions" measure={String(track.sessionCount)} />
+      </FigureRow>
+      <View style={styles.buttons}>
+        <Button
+          label="Race this track"
+          icon="flag-checkered"
+          onPress={() => openSetup('race')}
+          style={styles.raceButton}
+        />
+        <Button
+          label="Navigate"
+          icon="compass-outline"
+          variant="secondary"
+          onPress={() => openSetup('navigate')}
+          style={styles.navigateButton}
+        />
+      </View>
+      {track.bestSessionId === null ? (
+        route && <RouteElevationCard route={route} />
+      ) : (
+        <BestTimeCard
+          sessions={sessions}
+          onSessionPress={({ id }) => navigation.navigate('SessionDetail', { sessionId: id })}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  raceButton: { flexGrow: 2 },
+  navigateButton: { flexGrow: 1 },
+});
