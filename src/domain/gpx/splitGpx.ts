@@ -1,0 +1,113 @@
+import { Excerpt } from './Excerpt';
+
+const MAX_POINTS_PER_RUN = 100;
+
+/** The root element of a run, and the empty element that stands for it in the remaining document. */
+export const RUN_TAG = 'retrace-run';
+
+export interface PointRun {
+  /** The name of the run's elements, without a prefix: `trkpt`, `rtept` or `wpt`. */
+  tagName: string;
+  excerpt: Excerpt;
+  /** The index in the source text after the last point. */
+  endIndex: number;
+}
+
+interface Tag {
+  name: string;
+  startIndex: number;
+  endIndex: number;
+  isStart: boolean;
+  isEnd: boolean;
+}
+
+const TERMINATOR_BY_OPENER: Record<string, string> = {
+  '<!--': '-->',
+  '<![CDATA[': ']]>',
+  '<?': '?>',
+};
+
+/** Yields the tags of points and extensions, outside comments, CDATA and processing instructions. */
+function* findTags(xml: string): Generator<Tag> {
+  const pattern =
+    /<(?:(\/?)(?:[\w.-]+:)?(trkpt|rtept|wpt|extensions)(?:[\s/][^<>]*)?>|!--|!\[CDATA\[|\?)/g;
+  for (let match = pattern.exec(xml); match !== null; match = pattern.exec(xml)) {
+    const endIndex = pattern.lastIndex;
+    if (match[2] === undefined) {
+      const terminatorIndex = xml.indexOf(TERMINATOR_BY_OPENER[match[0]], endIndex);
+      if (terminatorIndex === -1) return;
+      pattern.lastIndex = terminatorIndex;
+    } else {
+      const isStart = match[1] === '';
+      const isEnd = !isStart || xml[endIndex - 2] === '/';
+      yield { name: match[2], startIndex: match.index, endIndex, isStart, isEnd };
+    }
+  }
+}
+
+/** True when there is no element between two points, so that they are siblings. */
+function areSiblings(xml: string, previous: Tag, next: Tag): boolean {
+  if (previous.name !== next.name) return false;
+  if (xml.indexOf('<', previous.endIndex) === next.startIndex) return true;
+  const between = xml.slice(previous.endIndex, next.startIndex);
+  return !/<(?!!--)/.test(between);
+}
+
+/**
+ * Cuts runs of sibling points out of `xml` and yields each as a small document. Returns the
+ * remaining document, in which `<retrace-run index="n"/>` stands for run n. Extensions are left
+ * out. Nothing is validated here: a fault in `xml` stays in one of the documents.
+ */
+export function* splitGpx(xml: string): Generator<PointRun, Excerpt> {
+  const remainder = new Excerpt(xml);
+  let run: PointRun | null = null;
+  let runCount = 0;
+  let pointCount = 0;
+  let lastPointTag: Tag | null = null;
+  let extensionsDepth = 0;
+  /** Everything before this index has been copied or skipped. */
+  let cursor = xml.search(/\S|$/);
+
+  function closeRun(openRun: PointRun, endIndex: number): PointRun {
+    openRun.excerpt.appendRange(cursor, endIndex);
+    openRun.excerpt.appendText(`</${RUN_TAG}>`, endIndex);
+    cursor = endIndex;
+    return { ...openRun, endIndex };
+  }
+
+  for (const tag of findTags(xml)) {
+    const isExtensions = tag.name === 'extensions';
+    if (extensionsDepth > 0) {
+      if (isExtensions) extensionsDepth += Number(tag.isStart) - Number(tag.isEnd);
+      if (extensionsDepth === 0) cursor = tag.endIndex;
+      continue;
+    }
+    if (run && lastPointTag?.isEnd) {
+      if (pointCount >= MAX_POINTS_PER_RUN || !areSiblings(xml, lastPointTag, tag)) {
+        yield closeRun(run, lastPointTag.endIndex);
+        run = null;
+      }
+    }
+    if (isExtensions) {
+      if (tag.isEnd) continue;
+      (run?.excerpt ?? remainder).appendRange(cursor, tag.startIndex);
+      cursor = tag.startIndex;
+      extensionsDepth = 1;
+      continue;
+    }
+    if (run === null && tag.isStart) {
+      remainder.appendRange(cursor, tag.startIndex);
+      remainder.appendText(`<${RUN_TAG} index="${runCount++}"/>`, tag.startIndex);
+      cursor = tag.startIndex;
+      run = { tagName: tag.name, excerpt: new Excerpt(xml), endIndex: cursor };
+      run.excerpt.appendText(`<${RUN_TAG}>`, cursor);
+      pointCount = 0;
+    }
+    if (tag.isStart) pointCount++;
+    lastPointTag = tag;
+  }
+
+  if (run) yield closeRun(run, lastPointTag?.isEnd ? lastPointTag.endIndex : xml.length);
+  remainder.appendRange(cursor, xml.length);
+  return remainder;
+}

@@ -1,0 +1,14 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { getEncoding } from 'encoding-sniffer/sniffer';
+
+import type { InputFile } from '../adapters';
+
+/** Yields the text of `file` in chunks, decoded as its byte order mark or XML declaration says. */
+export async function* decodeFile(file: InputFile): AsyncGenerator<string> {
+  let decoder: InstanceType<typeof TextDecoder> | undefined;
+  for await (const bytes of file.readChunks()) {
+    decoder ??= new TextDecoder(getEncoding(bytes, { defaultEncoding: 'UTF-8' }));
+    yield decoder.decode(bytes, { stream: true });
+  }
+  if (decoder) yield decoder.decode();
+}
