@@ -1,6 +1,8 @@
 import type { Fix } from '../../domain/model';
 import type { Database } from '../../storage/Database';
 import type { Adapters } from '../adapters';
+import { AlertService } from './AlertService';
+import { ContactService } from './ContactService';
 
 export interface EmergencyDependencies {
   adapters: Adapters;
@@ -9,8 +11,14 @@ export interface EmergencyDependencies {
   getRecorderFix: () => Fix | null;
 }
 
-export type EmergencyServices = object;
+export interface EmergencyServices {
+  emergencyContact: ContactService;
+  emergencyAlert: AlertService;
+}
 
-export function createEmergencyServices(_dependencies: EmergencyDependencies): EmergencyServices {
-  return {};
+export function createEmergencyServices(dependencies: EmergencyDependencies): EmergencyServices {
+  return {
+    emergencyContact: new ContactService(dependencies.database, dependencies.adapters),
+    emergencyAlert: new AlertService(dependencies),
+  };
 }
