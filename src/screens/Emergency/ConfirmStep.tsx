@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { MessagePreview } from '../../components/MessagePreview';
+import { TextField } from '../../components/TextField';
+import { CallOrCloseRow } from './CallOrCloseRow';
+import { describeRecipient } from './describeRecipient';
+import { LocationStatus } from './LocationStatus';
+import { StepHeader } from './StepHeader';
+import type { AlertFlow } from './useAlertFlow';
+
+const MAX_PLACE_NAME_LENGTH = 120;
+
+interface ConfirmStepProps {
+  flow: AlertFlow;
+  onCancel: () => void;
+}
+
+/** Shows the message before the composer opens, also while the alert waits for a position. */
+export function ConfirmStep({ flow, onCancel }: ConfirmStepProps): ReactElement {
+  const { step, location, recipient } = flow;
+  const isWaiting = step === 'waiting';
+  const question =
+    location.fix === null && location.status !== 'locating'
+      ? 'Send an alert?'
+      : 'Send your location?';
+  return (
+    <>
+      <StepHeader
+        title={isWaiting ? 'Waiting for GPS…' : question}
+        subtitle={step === 'loading' ? 'Reading your contact…' : describeRecipient(recipient)}
+      />
+      {flow.saveError !== null && (
+        <Banner
+          tone="gold"
+          icon="content-save-alert-outline"
+          title="The contact was not saved completely"
+          message="This alert still goes to the number you typed."
+        />
+      )}
+      <MessagePreview message={flow.message} />
+      <LocationStatus location={location} />
+      <TextField
+        label="Place name (optional)"
+        placeholder="For example, below the north ridge"
+        value={flow.placeName}
+        onChangeText={flow.setPlaceName}
+        maxLength={MAX_PLACE_NAME_LENGTH}
+        returnKeyType="done"
+      />
+      <Button
+        label={isWaiting ? 'Send now' : 'Open SMS'}
+        icon="message-alert-outline"
+        variant="danger"
+        isBusy={step === 'loading' || flow.isOpeningComposer}
+        onPress={isWaiting ? flow.openComposer : flow.confirmAlert}
+      />
+      <CallOrCloseRow phone={recipient.phone} closeLabel="Cancel" onClose={onCancel} />
+      <AppText variant="label" color="muted" align="center">
+        {isWaiting
+          ? `The SMS opens by itself within ${location.remainingS} s.`
+          : 'You still tap Send in your messages app.'}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { MessagePreview } from '../../components/MessagePreview';
+import { formatPosition } from '../../domain/emergency/message';
+import type { StoredContact } from '../../hooks/useEmergencyContact';
+import { useUnits } from '../../hooks/useSettings';
+import { SPACING } from '../../theme/tokens';
+import { ContactFields } from '../EmergencyContact/ContactFields';
+import type { ContactForm } from '../EmergencyContact/useContactForm';
+import { LocationStatus } from './LocationStatus';
+import { StepHeader } from './StepHeader';
+import type { AlertFlow } from './useAlertFlow';
+
+interface SetupStepProps {
+  flow: AlertFlow;
+  contact: StoredContact;
+  form: ContactForm;
+  onCancel: () => void;
+}
+
+/** Asks for the contact when SOS has no number. */
+export function SetupStep({ flow, contact, form, onCancel }: SetupStepProps): ReactElement {
+  const units = useUnits();
+  const { fix, status } = flow.location;
+  const heading = status === 'current' ? 'Your position' : 'Your last known position';
+  return (
+    <>
+      <StepHeader title="Emergency contact" subtitle="Who should get your alert?" />
+      {fix !== null && <MessagePreview message={`${heading}\n${formatPosition(fix, units)}`} />}
+      <LocationStatus location={flow.location} />
+      <ContactFields contact={contact} form={form} />
+      <Button
+        label="Save and continue"
+        icon="arrow-right"
+        variant="danger"
+        onPress={() => form.submit(flow.chooseRecipient)}
+      />
+      <View style={styles.row}>
+        <Button
+          label="Choose in messages app"
+          variant="secondary"
+          isCompact
+          onPress={() => flow.chooseRecipient({ name: '', phone: null })}
+          style={styles.button}
+        />
+        <Button
+          label="Cancel"
+          variant="secondary"
+          isCompact
+          onPress={onCancel}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import type { IconName } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
+import { SPACING, type Tone } from '../../theme/tokens';
+
+interface StepHeaderProps {
+  title: string;
+  subtitle: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+export function StepHeader({
+  title,
+  subtitle,
+  icon = 'alert-octagon-outline',
+  tone = 'danger',
+}: StepHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <IconBadge icon={icon} tone={tone} size={52} />
+      <View aria-live="polite" style={styles.text}>
+        <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.3}>
+          {title}
+        </AppText>
+        <AppText variant="label" color="muted">
+          {subtitle}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});
