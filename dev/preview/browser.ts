@@ -1,0 +1,41 @@
+// The preview's DOM code. Callers check `Platform.OS` first.
+
+import { getDocumentAsync } from 'expo-document-picker';
+import { BackHandler, TextInput } from 'react-native';
+
+import type { Files } from '../../src/services/adapters';
+import { createInputFile } from '../fakes/createFakeFiles';
+
+/** Adds the React Native functions that the app's libraries call and react-native-web lacks. */
+export function installBrowserPolyfills(): void {
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+  });
+  BackHandler.addEventListener = () => ({ remove() {} });
+}
+
+/** Makes `AppState` report that the app is active again, as after a visit to the system settings. */
+export function emitAppActivation(): void {
+  document.dispatchEvent(new Event('visibilitychange'));
+}
+
+export const browserFiles: Pick<Files, 'pickFiles' | 'shareFile'> = {
+  async pickFiles({ allowsMultiple }) {
+    const { assets } = await getDocumentAsync({ multiple: allowsMultiple, base64: false });
+    return Promise.all(
+      (assets ?? []).map(async ({ name, uri }) =>
+        createInputFile(name, new Uint8Array(await (await fetch(uri)).arrayBuffer())),
+      ),
+    );
+  },
+
+  async shareFile({ name, mimeType, chunks }) {
+    const parts: string[] = [];
+    for await (const chunk of chunks) parts.push(chunk);
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+    link.download = name;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+};
