@@ -9,6 +9,7 @@ import { QueryFallback } from '../../components/QueryFallback';
 import type { TrackSummary } from '../../domain/model';
 import { SIZE, SPACING } from '../../theme/tokens';
 import { TrackRow } from './TrackRow';
+import { WeekCard } from './WeekCard';
 
 /** In list heights. The next page loads before a fast scroll reaches the end. */
 const END_REACHED_THRESHOLD = 2;
@@ -20,6 +21,7 @@ function renderTrack({ item }: ListRenderItemInfo<TrackSummary>): ReactElement {
 function ListHeader(): ReactElement {
   return (
     <View style={styles.header}>
+      <WeekCard />
       <AppText variant="section" role="heading">
         Your tracks
       </AppText>
