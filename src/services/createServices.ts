@@ -50,6 +50,6 @@ export function createServices(adapters: Adapters): Services {
       getRecorderFix: () => recorder.getLatestFix(),
     }),
     ...createTransferServices({ adapters, database, settings, repeats }),
-    start: () => recorder.initialize(),
+    start: () => recorder.handleAppLaunch(),
   };
 }

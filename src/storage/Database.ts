@@ -1,5 +1,6 @@
 import { UserFacingError } from '../domain/errors';
 import { MIGRATIONS } from './migrations';
+import { SerialQueue } from './SerialQueue';
 import type { SqlConnection } from './SqlConnection';
 
 type Operation<Result> = (sql: SqlConnection) => Promise<Result>;
@@ -46,14 +47,12 @@ async function migrateSchema(sql: SqlConnection): Promise<void> {
 export class Database {
   private connection: SqlConnection | null = null;
   private isMigrated = false;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue = new SerialQueue();
 
   constructor(private readonly openConnection: () => Promise<SqlConnection>) {}
 
   read<Result>(operation: Operation<Result>): Promise<Result> {
-    const result = this.queue.then(async () => operation(await this.getConnection()));
-    this.queue = Promise.allSettled([result]).then(() => undefined);
-    return result;
+    return this.queue.run(async () => operation(await this.getConnection()));
   }
 
   /** Runs `operation` in a transaction that rolls back if it throws. */

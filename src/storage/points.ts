@@ -32,6 +32,15 @@ export function selectTrackPoints(sql: SqlConnection, sessionId: string): Promis
   return queryPages(sql, `SELECT ${columns} FROM track_points WHERE sessionId = ?`, sessionId);
 }
 
+export async function countTrackPoints(sql: SqlConnection, sessionId: string): Promise<number> {
+  // MAX reads one index entry, where COUNT would scan the session.
+  const [{ lastSeq }] = await sql.query<{ lastSeq: number | null }>(
+    'SELECT MAX(seq) AS lastSeq FROM track_points WHERE sessionId = ?',
+    [sessionId],
+  );
+  return (lastSeq ?? -1) + 1;
+}
+
 export function selectRoutePoints(sql: SqlConnection, trackId: string): Promise<RoutePoint[]> {
   const columns = ROUTE_POINT_COLUMNS.join(', ');
   return queryPages(sql, `SELECT ${columns} FROM route_points WHERE trackId = ?`, trackId);

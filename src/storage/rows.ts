@@ -19,12 +19,18 @@ function createPlaceholders(columnCount: number): string {
 
 // In the functions below, `table` and the column names are literals of the calling repository.
 
-/** Inserts a row, or updates the row that has the same primary key. */
-export function upsertRow(sql: SqlConnection, table: string, values: ColumnValues): Promise<void> {
+/** Inserts a row, or updates the row that has the same value in `keyColumn`. */
+export function upsertRow(
+  sql: SqlConnection,
+  table: string,
+  values: ColumnValues,
+  keyColumn = 'id',
+): Promise<void> {
   const columns = Object.keys(values);
   return sql.run(
     `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${createPlaceholders(columns.length)}
-     ON CONFLICT DO UPDATE SET ${columns.map((name) => `${name} = excluded.${name}`).join(', ')}`,
+     ON CONFLICT (${keyColumn})
+     DO UPDATE SET ${columns.map((name) => `${name} = excluded.${name}`).join(', ')}`,
     toSqlValues(values),
   );
 }

@@ -1,5 +1,5 @@
 import type { Session } from '../domain/model';
-import { insertRow, type Row, updateRow } from './rows';
+import { insertRow, type Row, updateRow, upsertRow } from './rows';
 import type { SqlConnection, SqlValue } from './SqlConnection';
 
 async function querySessions(
@@ -35,6 +35,10 @@ export function selectTrackSessions(sql: SqlConnection, trackId: string): Promis
 /** The keys of `session` become column names, so it must hold exactly the fields of `Session`. */
 export function insertSession(sql: SqlConnection, session: Session): Promise<void> {
   return insertRow(sql, 'sessions', { ...session });
+}
+
+export function upsertSession(sql: SqlConnection, session: Session): Promise<void> {
+  return upsertRow(sql, 'sessions', { ...session });
 }
 
 export function updateSession(

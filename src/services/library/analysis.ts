@@ -34,12 +34,20 @@ export async function analyzePoints(
   return { stats: accumulator.getStats(), profile: accumulator.getProfile() };
 }
 
-export async function analyzeAttempt(
+export function analyzeAttempt(
   route: readonly RoutePoint[],
   profile: Profile,
   slicer = new TimeSlicer(),
 ): Promise<AttemptAnalysis> {
-  const builder = new TimelineBuilder(new SampledRoute(route));
+  return matchProfile(new SampledRoute(route), profile, slicer);
+}
+
+export async function matchProfile(
+  route: SampledRoute,
+  profile: Profile,
+  slicer = new TimeSlicer(),
+): Promise<AttemptAnalysis> {
+  const builder = new TimelineBuilder(route);
   await slicer.forEach(profile, (sample) => builder.addSample(sample));
   return { result: builder.attempt.getResult(), timeline: builder.timeline };
 }

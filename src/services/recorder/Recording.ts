@@ -1,0 +1,119 @@
+import type { Cue } from '../../domain/cues/selectCues';
+import { getUtcOffsetMin } from '../../domain/dates';
+import type { Fix } from '../../domain/model';
+import { StartApproach } from '../../domain/race/StartApproach';
+import { isUsableFix } from '../../domain/recording/FixFilter';
+import type { RecordingPlan } from '../../domain/recording/RecordingPlan';
+import type { Database } from '../../storage/Database';
+import type { Adapters } from '../adapters';
+import type { SessionInfo } from '../library/drafts';
+import type { SettingsService } from '../SettingsService';
+import { ActiveSession } from './ActiveSession';
+import { Announcer } from './Announcer';
+import type { Target } from './loadTarget';
+import type { RecordingView } from './RecordingView';
+
+/** An older fix is a backlog: it is recorded, but it is not announced and starts no race. */
+const MAX_FRESH_AGE_MS = 15_000;
+
+export interface RecordingDependencies {
+  adapters: Adapters;
+  database: Database;
+  settings: SettingsService;
+}
+
+/** One activity from Start to Save: the way to the start of a race, then the session. */
+export class Recording {
+  readonly announcer: Announcer;
+  session: ActiveSession | null = null;
+  latestFix: Fix | null = null;
+  /** After a relaunch, the time up to which "Save" keeps points. Null once the athlete continues. */
+  recoveredEndT: number | null = null;
+
+  private readonly approach: StartApproach | null;
+
+  constructor(
+    private readonly dependencies: RecordingDependencies,
+    readonly plan: RecordingPlan,
+    readonly target: Target | null,
+  ) {
+    this.announcer = new Announcer(dependencies.adapters, dependencies.settings);
+    this.approach = target?.isRace ? new StartApproach(target.route.start) : null;
+  }
+
+  /** The session keeps the weight and the auto-pause setting that it starts with. */
+  startSession(startT: number): ActiveSession {
+    const { adapters, database, settings } = this.dependencies;
+    const { weightKg, autoPause } = settings.store.getState();
+    const info: SessionInfo = {
+      id: adapters.system.createUuid(),
+      trackId: null,
+      activityType: this.plan.activityType,
+      utcOffsetMin: getUtcOffsetMin(startT),
+      weightKg,
+      isAutoPauseEnabled: autoPause,
+      isRace: this.target?.isRace ?? false,
+      isEligibleForBest: false,
+      note: '',
+    };
+    const timing = { startT, clockOffsetMs: 0, pauses: [] };
+    const checkpoint = { plan: this.plan, timing, backtrackSeq: null };
+    this.session = new ActiveSession(database, info, checkpoint, this.target);
+    return this.session;
+  }
+
+  addFixes(batch: readonly Fix[]): void {
+    const nowMs = this.dependencies.adapters.clock.now();
+    const fixes = batch.filter(isUsableFix).sort((a, b) => a.t - b.t);
+    const newestFix = fixes.at(-1);
+    if (newestFix === undefined) return;
+    const isFresh = Math.abs(nowMs - newestFix.t) <= MAX_FRESH_AGE_MS;
+    if (isFresh || newestFix.t > (this.latestFix?.t ?? Infinity)) this.latestFix = newestFix;
+
+    if (this.session === null && isFresh) this.followApproach(newestFix);
+    if (this.session === null) return;
+    this.session.addFixes(
+      fixes,
+      nowMs,
+      this.dependencies.settings.store.getState().sampleIntervalS,
+    );
+    const cues = this.takeCues(this.session);
+    if (isFresh && !this.session.timing.isPaused) this.announcer.announceCues(cues);
+  }
+
+  /** Marks the current state as announced, after a change that the athlete made or has seen. */
+  skipCues(): void {
+    if (this.session) this.takeCues(this.session);
+  }
+
+  getView(): RecordingView {
+    const { plan, target, session, latestFix, approach } = this;
+    return {
+      plan,
+      target,
+      latestFix,
+      session: session && {
+        ...session.getSnapshot(this.dependencies.adapters.clock.now()),
+        id: session.info.id,
+        isPaused: session.timing.isPaused,
+        clockOffsetMs: session.timing.state.clockOffsetMs,
+        writeError: session.writeError,
+      },
+      approach: !session && approach && latestFix ? approach.getGuidance(latestFix) : null,
+      isRecovered: this.recoveredEndT !== null,
+      isMuted: this.announcer.isMuted,
+    };
+  }
+
+  private followApproach(newestFix: Fix): void {
+    const wasGuided = this.approach?.hasPosition;
+    if (!this.approach?.detectArrival(newestFix)) return;
+    this.startSession(newestFix.t);
+    if (wasGuided) this.announcer.announceCues([{ kind: 'start' }]);
+  }
+
+  private takeCues(session: ActiveSession): Cue[] {
+    const snapshot = session.getSnapshot(this.dependencies.adapters.clock.now());
+    return this.announcer.takeCues(snapshot, session.live.vertices);
+  }
+}
