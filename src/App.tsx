@@ -10,6 +10,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { MapViewContext } from './components/map/AppMap';
 import type { MapViewComponent } from './components/map/MapViewProps';
 import { createQueryClient } from './hooks/createQueryClient';
+import { useRecordingEffects } from './hooks/useRecorder';
 import { ServicesContext } from './hooks/useServices';
 import { useStartup } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -46,6 +47,7 @@ export function App({ services, MapView }: AppProps): ReactElement {
 function AppContent(): ReactElement | null {
   const { isDark, colors } = useTheme();
   const { isSettled, error } = useStartup();
+  useRecordingEffects();
   if (!isSettled) return null;
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;

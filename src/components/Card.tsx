@@ -9,14 +9,16 @@ interface CardProps {
   title?: string;
   /** Shown at the end of the title row. */
   accessory?: ReactNode;
+  /** Removes the spacing that `ListRow` children bring themselves. */
+  isList?: boolean;
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ title, accessory, children, style }: CardProps): ReactElement {
+export function Card({ title, accessory, isList, children, style }: CardProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.card, style]}>
+    <View style={[styles.card, isList && styles.list, style]}>
       {title !== undefined && (
         <View style={styles.header}>
           <AppText variant="section" role="heading">
@@ -38,6 +40,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  list: { gap: 0, paddingVertical: SPACING.sm },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,6 +11,8 @@ interface IconButtonProps {
   icon: IconName;
   onPress: () => void;
   isDisabled?: boolean;
+  /** Highlights a mode that the button has turned on. */
+  isActive?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,12 +22,18 @@ export function IconButton({
   icon,
   onPress,
   isDisabled,
+  isActive = false,
   style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable label={label} onPress={onPress} disabled={isDisabled} style={[styles.button, style]}>
-      <Icon name={icon} />
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.button, isActive && styles.active, style]}
+    >
+      <Icon name={icon} color={isActive ? 'onTone' : 'text'} />
     </Touchable>
   );
 }
@@ -40,4 +48,5 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  active: { backgroundColor: colors.ghost },
 }));

@@ -18,21 +18,38 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       {children}
-      {footer ? (
-        <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>{footer}</View>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </KeyboardAvoidingView>
   );
 }
 
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}>{children}</View>
+  );
+}
+
+interface ScreenScrollViewProps extends ScrollViewProps {
+  /** True when a footer below the content clears the home indicator. */
+  hasFooter?: boolean;
+}
+
 /** A scrolling column of cards with the screen's margins. */
-export function ScreenScrollView(props: ScrollViewProps): ReactElement {
+export function ScreenScrollView({
+  hasFooter = false,
+  ...props
+}: ScreenScrollViewProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: hasFooter ? SPACING.xs : insets.bottom + SPACING.lg },
+      ]}
       {...props}
     />
   );

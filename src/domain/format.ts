@@ -1,4 +1,4 @@
-import type { Units } from './model';
+import type { Fix, Units } from './model';
 import { UNIT_SETS } from './units';
 
 /** A formatted number and its unit, kept apart because figures show the unit in smaller type. */
@@ -47,6 +47,11 @@ export function formatProximity(distanceM: number, units: Units): string {
   if (distanceM / length.sizeSi < 999.5) return joinMeasure(formatLength(distanceM, units));
   const value = distanceM / distance.sizeSi;
   return `${formatNumber(value, value < 100 ? 1 : 0)} ${distance.symbol}`;
+}
+
+/** Returns " · ±4 m" to append to a GPS status, or nothing when the accuracy is unknown. */
+export function formatAccuracy({ accuracyM }: Fix, units: Units): string {
+  return accuracyM === null ? '' : ` · ±${joinMeasure(formatLength(accuracyM, units))}`;
 }
 
 export function formatSpeed(speedMps: number, units: Units): Measure {

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { SIZE, SPACING } from '../theme/tokens';
 import { createStyleHook } from '../theme/useTheme';
+import { RecordingBar } from './RecordingBar';
 import type { TabParamList } from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
@@ -19,6 +20,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <RecordingBar />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
