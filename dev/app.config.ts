@@ -1,10 +1,18 @@
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
+import appConfig from '../app.config';
+
+// Its own identifiers let the preview be installed beside the app, without sharing its data.
 const config: ExpoConfig = {
-  name: 'Retrace Preview',
-  slug: 'retrace-preview',
+  ...appConfig,
+  name: `${appConfig.name} Preview`,
+  slug: `${appConfig.slug}-preview`,
+  scheme: `${appConfig.scheme}-preview`,
   platforms: ['ios', 'android', 'web'],
-  userInterfaceStyle: 'automatic',
+  ios: { ...appConfig.ios, bundleIdentifier: `${appConfig.ios?.bundleIdentifier}.preview` },
+  android: { ...appConfig.android, package: `${appConfig.android?.package}.preview` },
 };
 
 export default config;

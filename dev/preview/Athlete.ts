@@ -51,9 +51,10 @@ export class Athlete {
     this.headingDeg = this.getRouteBearingDeg();
   }
 
-  hasFinished({ isRepeating }: Controls): boolean {
+  hasFinished({ isRepeating, isTurnedBack }: Controls): boolean {
     const { offsetsMs } = this.route;
     if (offsetsMs) return (this.progress.replayedS - 1) * 1000 >= offsetsMs[offsetsMs.length - 1];
+    if (isTurnedBack) return this.progress.distanceM === 0;
     return !isRepeating && this.progress.distanceM >= this.lengthM;
   }
 
@@ -77,8 +78,7 @@ export class Athlete {
     } else if (this.hasFinished(controls)) {
       fixes = [previousFix];
     } else {
-      const limitM = controls.isRepeating ? Infinity : this.lengthM;
-      this.progress.distanceM = Math.min(limitM, this.progress.distanceM + speedMps);
+      this.moveAlongRoute(speedMps, controls);
       fixes = [this.getFix(t, speedMps)];
     }
 
@@ -87,6 +87,13 @@ export class Athlete {
       this.headingDeg = getBearingDeg(previousFix, currentFix);
     }
     return fixes;
+  }
+
+  private moveAlongRoute(stepM: number, { isRepeating, isTurnedBack }: Controls): void {
+    const { distanceM } = this.progress;
+    this.progress.distanceM = isTurnedBack
+      ? Math.max(0, distanceM - stepM)
+      : Math.min(isRepeating ? Infinity : this.lengthM, distanceM + stepM);
   }
 
   private moveSideways(targetOffsetM: number, stepM: number): void {

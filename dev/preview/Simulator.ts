@@ -44,9 +44,14 @@ export class Simulator {
     return this.adapters.location.isUpdating && !this.athlete.hasFinished(this.controls.getState());
   }
 
-  /** Puts the athlete at the start of `route`. */
-  async setRoute(route: AthleteRoute): Promise<void> {
-    this.athlete = new Athlete(route);
+  /** Puts the athlete at the start of `route`, which then also applies to a race on any track. */
+  chooseRoute(route: AthleteRoute): Promise<void> {
+    this.controls.setState({ isFollowingTrack: false });
+    return this.setRoute(route);
+  }
+
+  async setRoute(route: AthleteRoute, progress?: AthleteProgress): Promise<void> {
+    this.athlete = new Athlete(route, progress);
     await Promise.all([this.storage.saveRoute(route), this.saveSnapshot()]);
   }
 

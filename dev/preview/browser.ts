@@ -19,6 +19,38 @@ export function emitAppActivation(): void {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
+export interface FrameLayout {
+  width: number;
+  height: number;
+  radius: number;
+  /** The space that stays free to the right of the frame. */
+  marginRight: number;
+  backdropColor: string;
+  bezelColor: string;
+}
+
+/**
+ * Shrinks `body` to a phone and returns a function that undoes it. react-native-web appends each
+ * `Modal` to `body` with a fixed position, and the transform makes `body` its containing block.
+ */
+export function showPhoneFrame(layout: FrameLayout): () => void {
+  const style = document.createElement('style');
+  style.textContent = `
+    html { display: flex; align-items: center; justify-content: center; }
+    html { background: ${layout.backdropColor}; }
+    body {
+      width: ${layout.width}px;
+      height: min(${layout.height}px, 100% - 48px);
+      margin-right: ${layout.marginRight}px;
+      border-radius: ${layout.radius}px;
+      box-shadow: 0 0 0 8px ${layout.bezelColor};
+      transform: translateZ(0);
+    }
+    body > :not(#root) > div { border-radius: ${layout.radius}px; contain: paint; }`;
+  document.head.append(style);
+  return () => style.remove();
+}
+
 export const browserFiles: Pick<Files, 'pickFiles' | 'shareFile'> = {
   async pickFiles({ allowsMultiple }) {
     const { assets } = await getDocumentAsync({ multiple: allowsMultiple, base64: false });

@@ -8,6 +8,8 @@ export interface Controls {
   playbackRate: number;
   isStopped: boolean;
   isOffRoute: boolean;
+  /** Head back toward the start. A replay ignores it. */
+  isTurnedBack: boolean;
   /** At the end of the route, begin another lap or turn around. */
   isRepeating: boolean;
   /** Switch to the track that the user races or navigates. Choosing a route turns this off. */
@@ -29,6 +31,7 @@ export const DEFAULT_CONTROLS: Controls = {
   playbackRate: 1,
   isStopped: false,
   isOffRoute: false,
+  isTurnedBack: false,
   isRepeating: false,
   isFollowingTrack: true,
   permission: 'granted',

@@ -10,6 +10,7 @@ import { createSampleRoute } from './athleteRoutes';
 import { connectFaults } from './connectFaults';
 import { type Controls, DEFAULT_CONTROLS } from './controls';
 import { createPreviewAdapters } from './createPreviewAdapters';
+import { followRecorder } from './followRecorder';
 import { clearValues, type LibraryKind, loadValue, saveValue } from './previewStorage';
 import { Simulator, type SimulatorStorage } from './Simulator';
 import { startPlayback } from './startPlayback';
@@ -86,6 +87,7 @@ export async function launchPreview(options: LaunchOptions = {}): Promise<Previe
 
   connectFaults(adapters, simulator);
   const services = createServices(adapters);
+  followRecorder(services.recorder, simulator);
   if (!options.isClockManual) startPlayback(simulator);
   return { ...preview, services };
 }

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { getUtcOffsetMin } from '../../src/domain/dates';
+import { DEFAULT_TEMPLATE } from '../../src/domain/emergency/contact';
 import type { TrackPoint } from '../../src/domain/model';
 import type { Services } from '../../src/services/createServices';
 import { seedRoute, seedSession, seedTrack } from '../simulation/seedLibrary';
@@ -9,6 +10,8 @@ import { SAMPLE_TRACKS, type SampleSession, type SampleTrack } from './sampleTra
 import { simulateSession } from './simulateSession';
 
 const HOUR_MS = 3_600_000;
+/** The number lies in a range that the UK reserves for fiction. */
+const SAMPLE_CONTACT = { name: 'Home', phone: '+44 7700 900123', template: DEFAULT_TEMPLATE };
 const IMPORT_AGE_MS = 18 * 24 * HOUR_MS;
 
 function simulateSamplePoints(
@@ -50,8 +53,9 @@ async function seedSampleTrack(
   return seedRoute(pastServices, name, getRoutePoints(route), route.activityType);
 }
 
-/** Adds six tracks with three months of sessions that end today. */
+/** Adds six tracks with three months of sessions that end today, and an emergency contact. */
 export async function seedSampleLibrary(services: Services): Promise<void> {
+  await services.emergencyContact.saveContact(SAMPLE_CONTACT);
   for (const track of SAMPLE_TRACKS) {
     const trackId = await seedSampleTrack(services, track);
     const routePoints = getRoutePoints(SAMPLE_ROUTES[track.name]);

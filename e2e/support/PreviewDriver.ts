@@ -58,10 +58,10 @@ export class PreviewDriver {
   }
 
   /** Puts the athlete at the start of a generated route, also for a race on another track. */
-  async setRoute(name: SampleRouteName): Promise<void> {
-    await this.setControls({ isFollowingTrack: false });
-    await this.run(
-      ({ simulator, tools }, routeName) => simulator.setRoute(tools.createSampleRoute(routeName)),
+  setRoute(name: SampleRouteName): Promise<void> {
+    return this.run(
+      ({ simulator, tools }, routeName) =>
+        simulator.chooseRoute(tools.createSampleRoute(routeName)),
       name,
     );
   }

@@ -1,0 +1,5 @@
+import type { Preview } from '../launchPreview';
+
+export interface PanelProps {
+  preview: Preview;
+}
