@@ -30,11 +30,19 @@ export interface GpxDocument {
   invalidElevationCount: number;
 }
 
-export const NO_POINTS_TITLE = 'No track points found';
+/** A file that cannot be imported. `reason` names the cause. */
+export class GpxFileError extends UserFacingError {
+  constructor(
+    readonly title: string,
+    readonly reason: string,
+  ) {
+    super(`${title}\n${reason}`);
+  }
+}
 
-/** A file that is not GPX, is malformed or has no points. `reason` names the cause. */
-export class NoTrackPointsError extends UserFacingError {
-  constructor(readonly reason: string) {
-    super(`${NO_POINTS_TITLE}\n${reason}`);
+/** A file that is not GPX, is malformed or has no points. */
+export class NoTrackPointsError extends GpxFileError {
+  constructor(reason: string) {
+    super('No track points found', reason);
   }
 }

@@ -3,6 +3,8 @@
 const TIME_PATTERN =
   /^(\d{4})[-/.]?(\d\d?)[-/.]?(\d\d?)(?:T| +)(\d\d?):?(\d\d)(?::?(\d\d)(?:[.,](\d+))?)? *(?:Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?Z?$/i;
 const MAX_UTC_OFFSET_MIN = 18 * 60;
+const MIN_PLAUSIBLE_T = Date.UTC(1990, 0);
+const MAX_PLAUSIBLE_T = Date.UTC(2100, 0);
 
 /** Returns NaN unless `text` is a decimal number, written with a point or a comma. */
 export function parseDecimal(text: string): number {
@@ -43,6 +45,11 @@ export function parseTime(text: string): number | null {
 export function parseUtcOffsetMin(text: string): number | null {
   const match = TIME_PATTERN.exec(text);
   return (match && getOffsetMin(match)) || null;
+}
+
+/** False for the dates that a device with an unset clock writes, such as 1901 and 1970. */
+export function isPlausibleTime(t: number | null): t is number {
+  return t !== null && t >= MIN_PLAUSIBLE_T && t < MAX_PLAUSIBLE_T;
 }
 
 /** Puts `text` on one line and shortens it to `maxLength` code points. */

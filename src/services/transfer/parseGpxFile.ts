@@ -1,5 +1,4 @@
-import { UserFacingError } from '../../domain/errors';
-import type { GpxDocument } from '../../domain/gpx/GpxDocument';
+import { type GpxDocument, GpxFileError } from '../../domain/gpx/GpxDocument';
 import { parseGpx } from '../../domain/gpx/parseGpx';
 import { toName } from '../../domain/gpx/values';
 import { MAX_TRACK_NAME_LENGTH } from '../../domain/validation';
@@ -21,8 +20,9 @@ export async function parseGpxFile(
   { slicer = new TimeSlicer(), onProgress }: ParseOptions = {},
 ): Promise<GpxDocument> {
   if (file.sizeBytes > MAX_GPX_SIZE_BYTES) {
-    throw new UserFacingError(
-      'File too large\nRetrace imports GPX files of up to 20 MB. Split it into shorter tracks.',
+    throw new GpxFileError(
+      'File too large',
+      'Retrace imports GPX files of up to 20 MB. Split it into shorter tracks.',
     );
   }
   let xml = '';
