@@ -19,7 +19,6 @@ const builder = new XMLBuilder({
   ignoreAttributes: false,
   format: true,
   indentBy: ' ',
-  jPath: false,
 });
 
 export interface GpxExport {
