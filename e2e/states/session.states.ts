@@ -32,7 +32,8 @@ async function openLongSession(preview: PreviewDriver) {
         ...tools.toTrackPoints([...fixes.slice(0, 6000), ...fixes.slice(6300, 20_000)], 0),
         ...tools.toTrackPoints(fixes.slice(20_600), 1),
       ];
-      const name = 'Grand tour of the three valleys by way of the old salt road and both high passes';
+      const name =
+        'Grand tour of the three valleys by way of the old salt road and both high passes';
       return tools.seedTrack(services, name, points, { activityType: 'cycle' });
     },
   });
@@ -111,16 +112,16 @@ defineState('session-delete-confirm', async (preview) => {
   await chooseAction(preview, 'Delete');
 });
 
-async function selectTrim(preview: PreviewDriver, sessionIndex: number) {
-  await openSampleSession(preview, 'Lake loop', sessionIndex);
+async function selectTrim(preview: PreviewDriver, trackName: string, sessionIndex: number) {
+  await openSampleSession(preview, trackName, sessionIndex);
   await chooseAction(preview, 'Trim');
   await dragAcrossChart(getChart(preview, 'Speed over'), 1, 0.78);
   await preview.getText(/^Cuts/).waitFor();
 }
 
-defineState('session-trim', (preview) => selectTrim(preview, 0));
+defineState('session-trim', (preview) => selectTrim(preview, 'Lake loop', 0));
 
 defineState('session-trim-confirm', async (preview) => {
-  await selectTrim(preview, -1);
+  await selectTrim(preview, 'Ridge trail', 1);
   await preview.press('Trim');
 });

@@ -5,7 +5,10 @@ import type { PreviewDriver } from './PreviewDriver';
 /** Opens a track's session from the Tracks list. Index 0 is the latest session. */
 export async function openSession(preview: PreviewDriver, trackName: string, index = 0) {
   await preview.press(new RegExp(`^${trackName}`));
-  await preview.page.getByRole('button', { name: /^Session, / }).nth(index).click();
+  await preview.page
+    .getByRole('button', { name: /^Session, / })
+    .nth(index)
+    .click();
   await preview.getControl('Time development', 'heading').waitFor();
 }
 

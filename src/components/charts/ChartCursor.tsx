@@ -15,14 +15,14 @@ interface ChartCursorProps {
   x: number;
 }
 
-/** A vertical rule at `x`, with a dot on each line that has a value there. */
+/** A vertical rule at `x`, with a dot on each line that has a value there, the first on top. */
 export function ChartCursor({ frame, lines, x }: ChartCursorProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <View style={[styles.cursor, { transform: [{ translateX: frame.toLeft(x) }] }]}>
       <View style={styles.rule} />
-      {lines.map(({ series, color }, index) => {
+      {[...lines].reverse().map(({ series, color }, index) => {
         const y = interpolateSeries(series, x);
         if (y === null) return null;
         const dotStyle = { top: frame.toTop(y) - DOT_SIZE / 2, backgroundColor: colors[color] };

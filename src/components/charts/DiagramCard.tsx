@@ -35,6 +35,8 @@ export interface Diagram {
   yScale: Scale;
   lines: readonly ChartLine[];
   entries: readonly DiagramEntry[];
+  /** Explains how to read the chart. */
+  footnote?: string;
   /** Shown in place of the chart when no line has a point. */
   emptyNotice: ChartNoticeProps;
   /** Convert between the position of the shared cursor and this diagram's x axis. */
@@ -92,7 +94,7 @@ function DiagramCursor(props: DiagramProps & { frame: ChartFrame }): ReactElemen
 
 /** A chart with a cursor. Only the caption, the legend and the rule render when that moves. */
 export function DiagramCard({ diagram, cursor }: DiagramProps): ReactElement {
-  const { title, lines, xScale, yScale } = diagram;
+  const { title, lines, xScale, yScale, footnote } = diagram;
   if (lines.every((line) => line.series.length === 0)) {
     return (
       <Card title={title}>
@@ -121,6 +123,11 @@ export function DiagramCard({ diagram, cursor }: DiagramProps): ReactElement {
         legend={<DiagramLegend diagram={diagram} cursor={cursor} />}
         renderOverlay={renderOverlay}
       />
+      {footnote !== undefined && (
+        <AppText variant="label" color="muted">
+          {footnote}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -23,7 +23,7 @@ function DeleteDialog({
     `Your ${distance} in ${formatDuration(session.movingTimeS)} will be deleted for good.`,
     'The track and its waypoints stay.',
   ];
-  if (session.id === track.bestSessionId) sentences.push('This is its best time, so that changes.');
+  if (session.id === track.bestSessionId) sentences.push('Its best time is recalculated.');
 
   function leaveScreen(): void {
     onClose();

@@ -83,7 +83,7 @@ export function createSessionDiagrams(
   const elevation: Diagram = {
     ...overDistance,
     title: 'Elevation profile',
-    caption: 'Ascent',
+    caption: 'Total ascent',
     yScale: createElevationScale(units),
     ...overlaySessions(
       sessions,
@@ -155,6 +155,7 @@ export function createTimeGainDiagram(
   return {
     title: TIME_GAIN_TITLE,
     caption: 'At the end',
+    footnote: 'Your lead at each place on the route. It rises where you were faster.',
     xScale: createDistanceScale(units),
     yScale: LEAD_SCALE,
     lines: [

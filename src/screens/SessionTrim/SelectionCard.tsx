@@ -50,7 +50,9 @@ export function SelectionCard({
   const { start, end } = dragged ?? selection;
   const speedScale = useMemo(() => createSpeedScale(units), [units]);
   const lines = useMemo(
-    (): ChartLine[] => [{ series: computeSpeedByTime(profile), color: 'primary', fillTo: 'zero' }],
+    (): ChartLine[] => [
+      { series: computeSpeedByTime(profile), color: 'primary', fillTo: 'bottom' },
+    ],
     [profile],
   );
 

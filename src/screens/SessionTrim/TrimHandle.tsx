@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import type { TrimEdge } from '../../domain/charts/trimSelection';
 import { formatDuration } from '../../domain/format';
-import { RADIUS, SIZE } from '../../theme/tokens';
+import { SIZE } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/useTheme';
 
 export const EDGE_LABELS: Record<TrimEdge, string> = { start: 'Start', end: 'End' };
 
+const GRIP_WIDTH = 16;
+const GRIP_RADIUS = 8;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface TrimHandleProps {
@@ -35,7 +37,7 @@ export function TrimHandle({ edge, elapsedS, left, onStep }: TrimHandleProps): R
       style={[styles.handle, { left }]}
     >
       <View style={styles.rule} />
-      <View style={styles.grip}>
+      <View style={[styles.grip, styles[edge]]}>
         <Icon name={edge === 'start' ? 'chevron-right' : 'chevron-left'} size={16} color="card" />
       </View>
     </View>
@@ -54,11 +56,21 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   rule: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: colors.text },
   grip: {
-    width: 16,
+    width: GRIP_WIDTH,
     height: 36,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.full,
     backgroundColor: colors.text,
+  },
+  // Each grip lies on the kept side, clear of the axis labels.
+  start: {
+    marginLeft: GRIP_WIDTH,
+    borderTopRightRadius: GRIP_RADIUS,
+    borderBottomRightRadius: GRIP_RADIUS,
+  },
+  end: {
+    marginRight: GRIP_WIDTH,
+    borderTopLeftRadius: GRIP_RADIUS,
+    borderBottomLeftRadius: GRIP_RADIUS,
   },
 }));
