@@ -17,6 +17,7 @@ export interface MapRendererProps {
 }
 
 export interface TileMapProps extends MapRendererProps {
+  styleKey: string;
   isStyleLoaded: boolean;
   onStyleLoad: () => void;
   onStyleError: () => void;

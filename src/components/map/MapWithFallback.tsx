@@ -60,6 +60,7 @@ export function MapWithFallback({ content, tileSource }: MapWithFallbackProps): 
         <View style={StyleSheet.absoluteFill} aria-hidden={!isStyleLoaded}>
           <tileSource.TileMap
             key={tileSource.styleKey}
+            styleKey={tileSource.styleKey}
             isStyleLoaded={isStyleLoaded}
             {...rendererProps}
             {...styleHandlers}

@@ -23,6 +23,8 @@ const FOLLOW_SPAN_M = 1000;
 const FOLLOW_ZOOM_STEP = 0.25;
 /** How far a region extends beyond each edge of the viewport, in screen points. */
 const REGION_MARGIN = 128;
+const REPORT_DISTANCE = 32;
+const REPORT_ZOOM_CHANGE = 0.25;
 
 /** Puts a world point at the viewport's focus. North is always up. */
 export interface Camera extends WorldPoint {
@@ -109,4 +111,14 @@ export function projectIntoRegion(point: WorldPoint, region: Region): ScreenPoin
 
 export function getMetersPerScreenPoint({ y, zoom }: Camera): number {
   return getMetersPerWorldUnit(y) / getWorldSize(zoom);
+}
+
+/** Tells whether a gesture has moved far enough to update the region before its margin runs out. */
+export function isReportDue(reported: Camera, current: Camera): boolean {
+  'worklet';
+  const distance = Math.hypot(unwrapX(current.x, reported.x) - reported.x, current.y - reported.y);
+  return (
+    distance * getWorldSize(current.zoom) >= REPORT_DISTANCE ||
+    Math.abs(current.zoom - reported.zoom) >= REPORT_ZOOM_CHANGE
+  );
 }

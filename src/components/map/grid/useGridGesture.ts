@@ -4,13 +4,17 @@ import { clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Coordinate } from '../../../domain/model';
-import { type Camera, MAX_ZOOM, MIN_ZOOM, type ScreenPoint } from '../camera';
+import { type Camera, isReportDue, MAX_ZOOM, MIN_ZOOM, type ScreenPoint } from '../camera';
 import { getWorldSize, toCoordinate } from '../projection';
 import { type AnimatedCamera, projectToScreen, projectToWorld } from './animatedCamera';
 
-/** A gesture reports its camera after this much movement, before the drawn region runs out. */
-const REPORT_DISTANCE = 32;
-const REPORT_ZOOM_CHANGE = 0.25;
+/** In screen points. */
+const MAX_TAP_MOVEMENT = 16;
+
+function readCamera({ x, y, zoom }: AnimatedCamera): Camera {
+  'worklet';
+  return { x: x.get(), y: y.get(), zoom: zoom.get() };
+}
 
 function panBy(camera: AnimatedCamera, changeX: number, changeY: number): void {
   'worklet';
@@ -38,18 +42,14 @@ export function useGridGesture(
   return useMemo(() => {
     function reportCamera(): void {
       'worklet';
-      const current = { x: camera.x.get(), y: camera.y.get(), zoom: camera.zoom.get() };
+      const current = readCamera(camera);
       reportedCamera.set(current);
       scheduleOnRN(onUserMove, current);
     }
 
     function reportCameraIfDue(): void {
       'worklet';
-      const reported = reportedCamera.get();
-      const { x, y } = projectToScreen(reported, camera);
-      const distance = Math.hypot(x - camera.focus.x, y - camera.focus.y);
-      const zoomChange = Math.abs(camera.zoom.get() - reported.zoom);
-      if (distance >= REPORT_DISTANCE || zoomChange >= REPORT_ZOOM_CHANGE) reportCamera();
+      if (isReportDue(reportedCamera.get(), readCamera(camera))) reportCamera();
     }
 
     const pan = Gesture.Pan()
@@ -72,7 +72,7 @@ export function useGridGesture(
     const doubleTap = Gesture.Tap()
       .withTestId('map-double-tap')
       .numberOfTaps(2)
-      .maxDistance(REPORT_DISTANCE)
+      .maxDistance(MAX_TAP_MOVEMENT)
       .onStart(({ x, y }) => {
         zoomAround(camera, { x, y }, 1);
         reportCamera();
