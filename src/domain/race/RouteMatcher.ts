@@ -40,6 +40,11 @@ interface Step {
 
 const ROUTE_START: Candidate = { progressM: 0, cost: 0, coveredM: 0, pausedAdvanceM: 0 };
 
+/** The odometer follows a turnaround, and the straight line includes the leg it has not counted. */
+function getTravelM(from: ProfileSample, to: ProfileSample): number {
+  return Math.max(to.distanceM - from.distanceM, getDistanceM(from, to));
+}
+
 /**
  * Finds the distance along a route with the Viterbi algorithm. The nearest route point is ambiguous
  * on laps and out-and-back routes, so each candidate also pays for the difference between its
@@ -72,7 +77,7 @@ export class RouteMatcher {
     const isNewSegment = lastSample !== null && lastSample.segmentIndex !== sample.segmentIndex;
     // A step on each side of a pause separates the advance before it from the advance during it.
     if (isNewSegment && lastSample !== stepSample) this.runStep(lastSample);
-    if (isNewSegment || !stepSample || getDistanceM(stepSample, sample) >= STEP_M) {
+    if (isNewSegment || !stepSample || getTravelM(stepSample, sample) >= STEP_M) {
       this.runStep(sample);
     }
     this.lastSample = sample;
@@ -109,7 +114,9 @@ export class RouteMatcher {
 
   private describeStep(sample: ProfileSample): Step {
     const from = this.stepSample ?? sample;
-    let expectedAdvanceM = getDistanceM(from, sample);
+    let expectedAdvanceM = this.hasLeftCorridor
+      ? getDistanceM(from, sample)
+      : getTravelM(from, sample);
     if (sample.isAfterGap && !this.hasLeftCorridor && from.movingTimeS > 0) {
       // The straight leg across a gap is shorter than the bends that the athlete followed.
       const avgSpeedMps = from.distanceM / from.movingTimeS;
@@ -150,7 +157,7 @@ export class RouteMatcher {
   private refineProgress(sample: ProfileSample): void {
     if (this.stepSample === null || this.hasLeftCorridor) return;
     const { samples, spacingM } = this.route;
-    const expectedM = this.best.progressM + getDistanceM(this.stepSample, sample);
+    const expectedM = this.best.progressM + getTravelM(this.stepSample, sample);
     const centerIndex = this.route.getIndexAt(expectedM);
     const endIndex = Math.min(samples.length - 1, centerIndex + REFINEMENT_HALF_WIDTH);
 

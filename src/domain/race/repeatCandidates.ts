@@ -6,13 +6,13 @@ export const MIN_REPEAT_LENGTH_RATIO = 0.85;
 export const MAX_REPEAT_LENGTH_RATIO = 1.5;
 
 const MAX_PROBE_COUNT = 200;
-const MIN_NEAR_FRACTION = 0.8;
-const NEAR_DISTANCE_M = 100;
+const MIN_PASSED_FRACTION = 0.8;
+const NEAR_DISTANCE_M = 60;
 
-/** A cheap test of which places a session passed, for ruling out tracks before route matching. */
+/** A cheap test of where a session went, for ruling out tracks before route matching. */
 export class ProximityProbe {
   readonly probes: Coordinate[];
-  /** The session passed within 100 m of no point that is farther than this from every probe. */
+  /** A point that the session passed lies within this distance of a probe. */
   readonly radiusM: number;
 
   constructor(path: readonly Coordinate[]) {
@@ -20,15 +20,29 @@ export class ProximityProbe {
     const probes = path.filter((_, index) => index % stride === 0 || index === path.length - 1);
     const legsM = probes.slice(1).map((probe, index) => getDistanceM(probes[index], probe));
     this.probes = probes;
-    this.radiusM = NEAR_DISTANCE_M + Math.max(0, ...legsM);
+    this.radiusM = NEAR_DISTANCE_M + Math.max(0, ...legsM) / 2;
   }
 
-  isNear(coordinate: Coordinate): boolean {
-    return this.probes.some((probe) => getDistanceM(probe, coordinate) <= this.radiusM);
+  hasPassed(coordinate: Coordinate): boolean {
+    return this.findProbeIndex(coordinate, 0) >= 0;
   }
 
-  isNearOutline(outline: readonly Coordinate[]): boolean {
-    const nearCount = outline.filter((point) => this.isNear(point)).length;
-    return nearCount >= MIN_NEAR_FRACTION * outline.length;
+  /** True when the session passed most points of `outline`, in their order. */
+  hasPassedInOrder(outline: readonly Coordinate[]): boolean {
+    let probeIndex = 0;
+    let passedCount = 0;
+    for (const coordinate of outline) {
+      const nextIndex = this.findProbeIndex(coordinate, probeIndex);
+      if (nextIndex < 0) continue;
+      probeIndex = nextIndex;
+      passedCount++;
+    }
+    return passedCount >= MIN_PASSED_FRACTION * outline.length;
+  }
+
+  private findProbeIndex(coordinate: Coordinate, minIndex: number): number {
+    return this.probes.findIndex(
+      (probe, index) => index >= minIndex && getDistanceM(probe, coordinate) <= this.radiusM,
+    );
   }
 }

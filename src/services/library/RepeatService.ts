@@ -15,7 +15,7 @@ import type { SessionService } from './SessionService';
 import type { TrackService } from './TrackService';
 
 /** Bounds the full route matches for one session. */
-const MAX_MATCH_COUNT = 5;
+const MAX_MATCH_COUNT = 10;
 
 /** Tracks with one session each, all of which cover the route of `target`. */
 export interface RepeatGroup {
@@ -54,9 +54,9 @@ export class RepeatService {
     let matchCount = 0;
     for (const start of starts) {
       await slicer.yieldIfDue();
-      if (excludedIds.has(start.id) || !probe.isNear(start)) continue;
+      if (excludedIds.has(start.id) || !probe.hasPassed(start)) continue;
       const track = await this.tracks.getTrack(start.id);
-      if (track === null || !probe.isNearOutline(track.outline)) continue;
+      if (track === null || !probe.hasPassedInOrder(track.outline)) continue;
       const { result } = await this.sessions.getAttempt(track.id, profile);
       if (result.isEligibleForBest) return track;
       if (++matchCount === MAX_MATCH_COUNT) break;
