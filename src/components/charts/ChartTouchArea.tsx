@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { SPACING } from '../../theme/tokens';
 
 /** The area extends this far beyond the plot, so that its edges are easy to hit. */
-const MARGIN = SPACING.lg;
+export const TOUCH_MARGIN = SPACING.lg;
 const DRAG_THRESHOLD = 6;
 const SCROLL_THRESHOLD = 10;
 
@@ -32,13 +32,13 @@ export function ChartTouchArea({
     .enabled(onDrag !== undefined)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
-    .onUpdate(({ x, translationX }) => onDrag?.(x - MARGIN, x - translationX - MARGIN))
-    .onEnd(({ x, translationX }) => onDragEnd?.(x - MARGIN, x - translationX - MARGIN));
+    .onUpdate(({ x, translationX }) => onDrag?.(x - TOUCH_MARGIN, x - translationX - TOUCH_MARGIN))
+    .onEnd(({ x, translationX }) => onDragEnd?.(x - TOUCH_MARGIN, x - translationX - TOUCH_MARGIN));
   const tap = Gesture.Tap()
     .withTestId(`${name}-tap`)
     .runOnJS(true)
     .maxDistance(SCROLL_THRESHOLD)
-    .onStart(({ x, y }) => onTap(x - MARGIN, y - MARGIN));
+    .onStart(({ x, y }) => onTap(x - TOUCH_MARGIN, y - TOUCH_MARGIN));
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View collapsable={false} style={styles.area} />
@@ -47,5 +47,11 @@ export function ChartTouchArea({
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', top: -MARGIN, right: -MARGIN, bottom: -MARGIN, left: -MARGIN },
+  area: {
+    position: 'absolute',
+    top: -TOUCH_MARGIN,
+    right: -TOUCH_MARGIN,
+    bottom: -TOUCH_MARGIN,
+    left: -TOUCH_MARGIN,
+  },
 });

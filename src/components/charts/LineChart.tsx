@@ -7,9 +7,9 @@ import { AppText } from '../AppText';
 import { type ChartFrame, createChartFrame } from './chartFrame';
 import { type ChartLine, ChartPlot } from './ChartPlot';
 
-const DEFAULT_PLOT_HEIGHT = 112;
+export const DEFAULT_PLOT_HEIGHT = 112;
 /** Used until the first layout event. */
-const DEFAULT_PLOT_WIDTH = 280;
+export const DEFAULT_PLOT_WIDTH = 280;
 const LABEL_HEIGHT = 20;
 const MIN_Y_LABEL_WIDTH = 28;
 const X_LABEL_BOX_WIDTH = 64;

@@ -8,6 +8,7 @@ import { LineSwatch } from '../../components/charts/ChartLegend';
 import { DifferenceTable } from '../../components/charts/DifferenceTable';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { formatSessionLabels } from '../../domain/charts/sessionLabels';
 import { computeStatDifferences, type StatKey } from '../../domain/charts/statDifferences';
 import type { Session } from '../../domain/model';
 import { useUnits } from '../../hooks/useSettings';
@@ -15,7 +16,6 @@ import { useToday } from '../../hooks/useToday';
 import { RADIUS, SIZE, SPACING } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/useTheme';
 import { ComparePicker } from './ComparePicker';
-import { formatSessionLabels } from './sessionLabels';
 import type { SessionProps } from './SessionLoader';
 
 const COMPARED_STATS: readonly StatKey[] = [

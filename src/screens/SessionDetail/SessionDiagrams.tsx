@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { Card } from '../../components/Card';
 import { type CursorStore, DiagramCard } from '../../components/charts/DiagramCard';
 import { QueryFallback } from '../../components/QueryFallback';
+import { formatSessionLabels } from '../../domain/charts/sessionLabels';
 import type { Session, Track } from '../../domain/model';
 import { type DiagramData, useAttempt } from '../../hooks/useDiagramData';
 import { useUnits } from '../../hooks/useSettings';
@@ -13,7 +14,6 @@ import {
   createTimeGainDiagram,
   TIME_GAIN_TITLE,
 } from './diagrams';
-import { formatSessionLabels } from './sessionLabels';
 
 interface TimeGainCardProps {
   track: Track;
