@@ -7,6 +7,7 @@ import { roundNumberStep } from './ticks';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
+const MIN_DAILY_SPAN_MS = 2 * DAY_MS;
 const MIN_MONTHLY_SPAN_MS = 70 * DAY_MS;
 const HOUR_STEPS = [0.25, 0.5, 1, 2, 3, 6, 12, ...[1, 2, 4, 7, 14].map((days) => days * 24)];
 const LONGEST_HOUR_STEP = 28 * 24;
@@ -17,8 +18,9 @@ function toDate(wallClockMs: number): Dayjs {
 }
 
 function createHourTicks({ min, max }: Range, generateTicks: TickGenerator): Tick[] {
+  const shortestStep = max - min >= MIN_DAILY_SPAN_MS ? 24 : 0;
   const roundStep = (minStep: number): number =>
-    HOUR_STEPS.find((step) => step >= minStep) ?? LONGEST_HOUR_STEP;
+    HOUR_STEPS.find((step) => step >= Math.max(minStep, shortestStep)) ?? LONGEST_HOUR_STEP;
   return generateTicks({ min: min / HOUR_MS, max: max / HOUR_MS }, roundStep).map((hours) => ({
     value: hours * HOUR_MS,
     label: toDate(hours * HOUR_MS).format(hours % 24 === 0 ? 'D MMM' : 'HH:mm'),
