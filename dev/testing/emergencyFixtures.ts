@@ -24,9 +24,12 @@ export function createPendingPromise(): Promise<never> {
   return new Promise(() => {});
 }
 
-/** Occupies the database's queue for the rest of the test, as a long import does. */
-export function blockDatabase({ services }: MemoryApp): void {
-  void services.database.read(createPendingPromise);
+/** Occupies the database's queue, as a long import does, until the returned function is called. */
+export function blockDatabase({ services }: MemoryApp): () => void {
+  let releaseDatabase = (): void => {};
+  const release = new Promise<void>((resolve) => (releaseDatabase = resolve));
+  void services.database.read(() => release);
+  return releaseDatabase;
 }
 
 /** Lets every promise that needs no timer settle. */

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createMemoryApp, type MemoryApp, relaunchApp } from '../../../dev/fakes/createMemoryApp';
 import {
@@ -63,10 +63,13 @@ describe('when the database does not open', () => {
 });
 
 describe('when the database is busy', () => {
+  let releaseDatabase: () => void;
+  afterEach(() => act(async () => releaseDatabase()));
+
   it('uses the contact that was read at launch', async () => {
     const app = await createAppWithContact();
     await renderApp(app);
-    blockDatabase(app);
+    releaseDatabase = blockDatabase(app);
 
     await openAlertWithFix(app);
 
@@ -76,7 +79,7 @@ describe('when the database is busy', () => {
   it('uses a typed number before it is saved', async () => {
     const app = await createMemoryApp();
     await renderApp(app);
-    blockDatabase(app);
+    releaseDatabase = blockDatabase(app);
     await openAlertWithFix(app);
 
     await enterNumber();

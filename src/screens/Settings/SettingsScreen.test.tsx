@@ -117,6 +117,16 @@ describe('switches and choices', () => {
   });
 });
 
+describe('during a recording', () => {
+  it('says that weight and auto-pause apply from the next activity', async () => {
+    await act(() =>
+      app.services.recorder.start({ activityType: 'run', mode: 'free', trackId: null, isReversed: false }),
+    );
+
+    expect(screen.getAllByText(/applies from your next activity/, { includeHiddenElements: true })).toHaveLength(2);
+  });
+});
+
 describe('About', () => {
   it('shows the version', () => {
     expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();

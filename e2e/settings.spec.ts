@@ -1,0 +1,15 @@
+import { expect, test } from './support/test';
+
+test('keeps a typed weight and the units across a relaunch', async ({ preview }) => {
+  await preview.open({ library: 'empty' });
+  await preview.press('Settings', 'tab');
+  const weightField = preview.getControl('Body weight', 'textbox');
+  await weightField.fill('80,5');
+  await preview.press('Imperial', 'radio');
+  await expect(weightField).toHaveValue('177.5');
+
+  await preview.relaunch();
+  await preview.press('Settings', 'tab');
+
+  await expect(weightField).toHaveValue('177.5');
+});
