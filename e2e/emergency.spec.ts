@@ -44,7 +44,9 @@ test('keeps the contact across a relaunch', async ({ preview }) => {
 test.describe('on a German phone in Chile', () => {
   test.use({ locale: 'de-DE', timezoneId: 'America/Santiago' });
 
-  test('writes signed coordinates with a decimal point, and the UTC offset', async ({ preview }) => {
+  test('writes signed coordinates with a decimal point, and the UTC offset', async ({
+    preview,
+  }) => {
     await openWithContact(preview, { gps: 'noFix' });
     await preview.press('SOS');
     await preview.run(({ adapters: { clock, location } }) =>

@@ -24,15 +24,14 @@ function formatDegrees(degrees: number): string {
   return Number(degrees.toFixed(5)).toFixed(5);
 }
 
-function formatCoordinates({ lat, lon }: Coordinate): string {
+export function formatCoordinates({ lat, lon }: Coordinate): string {
   return `${formatDegrees(lat)}, ${formatDegrees(lon)}`;
 }
 
-/** Formats "47.42113, 10.98530 (+/-5 m)". */
-export function formatPosition(fix: Fix, units: Units): string {
-  if (fix.accuracyM === null) return formatCoordinates(fix);
-  const accuracy = joinMeasure(formatLength(Math.max(1, fix.accuracyM), units));
-  return `${formatCoordinates(fix)} (+/-${accuracy})`;
+/** Formats "(+/-5 m)", or an empty string when the accuracy is unknown. */
+export function formatAccuracy({ accuracyM }: Fix, units: Units): string {
+  if (accuracyM === null) return '';
+  return `(+/-${joinMeasure(formatLength(Math.max(1, accuracyM), units))})`;
 }
 
 function formatMapLink({ lat, lon }: Coordinate): string {
@@ -63,7 +62,8 @@ function getLocationLines({ location: { status, fix }, time, units }: AlertConte
   if (fix === null) return ['My location is not available.'];
   const heading =
     status === 'current' ? 'My position:' : `Last known position, ${formatFixAge(fix, time.t)}:`;
-  return [heading, formatPosition(fix, units), formatMapLink(fix)];
+  const position = `${formatCoordinates(fix)} ${formatAccuracy(fix, units)}`.trimEnd();
+  return [heading, position, formatMapLink(fix)];
 }
 
 /** Builds the SMS text. Everything except `template` and `placeName` is GSM-7. */

@@ -3,13 +3,15 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { MessagePreview } from '../../components/MessagePreview';
+import { MessageBubble } from '../../components/MessagePreview';
 import { TextField } from '../../components/TextField';
 import { CallOrCloseRow } from './CallOrCloseRow';
 import { describeRecipient } from './describeRecipient';
 import { LocationStatus } from './LocationStatus';
+import { PositionSummary } from './PositionSummary';
 import { StepHeader } from './StepHeader';
 import type { AlertFlow } from './useAlertFlow';
+import { WaitingIndicator } from './WaitingIndicator';
 
 const MAX_PLACE_NAME_LENGTH = 120;
 
@@ -40,7 +42,11 @@ export function ConfirmStep({ flow, onCancel }: ConfirmStepProps): ReactElement 
           message="This alert still goes to the number you typed."
         />
       )}
-      <MessagePreview message={flow.message} />
+      {/* A summary, because the whole text would push the button off a small screen. */}
+      <MessageBubble>
+        <AppText numberOfLines={2}>{flow.template}</AppText>
+        <PositionSummary location={location} />
+      </MessageBubble>
       <LocationStatus location={location} />
       <TextField
         label="Place name (optional)"
@@ -57,11 +63,10 @@ export function ConfirmStep({ flow, onCancel }: ConfirmStepProps): ReactElement 
         isBusy={step === 'loading' || flow.isOpeningComposer}
         onPress={isWaiting ? flow.openComposer : flow.confirmAlert}
       />
+      {isWaiting && <WaitingIndicator remainingS={location.remainingS} />}
       <CallOrCloseRow phone={recipient.phone} closeLabel="Cancel" onClose={onCancel} />
       <AppText variant="label" color="muted" align="center">
-        {isWaiting
-          ? `The SMS opens by itself within ${location.remainingS} s.`
-          : 'You still tap Send in your messages app.'}
+        You still tap Send in your messages app.
       </AppText>
     </>
   );

@@ -3,11 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
-import {
-  type AlertLocation,
-  formatFixAge,
-  type LocationFailure,
-} from '../../domain/emergency/location';
+import type { AlertLocation, LocationFailure } from '../../domain/emergency/location';
 import { useOpenSystemSettings } from '../../hooks/useSystemActions';
 
 const FAILURES = {
@@ -18,7 +14,7 @@ const FAILURES = {
 
 /** Says how good the position in the message is, and how to get a better one. */
 export function LocationStatus({ location }: { location: AlertLocation }): ReactElement {
-  const { status, fix, now, remainingS } = location;
+  const { status, fix } = location;
   const settings = useOpenSystemSettings();
 
   if (status === 'current' || status === 'locating') {
@@ -27,7 +23,7 @@ export function LocationStatus({ location }: { location: AlertLocation }): React
         {status === 'current' ? (
           <Badge tone="success" icon="crosshairs-gps" label="Position from just now" />
         ) : (
-          <Badge tone="gold" icon="crosshairs" label={`Finding your position · ${remainingS} s`} />
+          <Badge tone="gold" icon="crosshairs" label="Finding your position…" />
         )}
       </View>
     );
@@ -35,9 +31,7 @@ export function LocationStatus({ location }: { location: AlertLocation }): React
 
   const { title, settingsPage } = FAILURES[status];
   const consequence =
-    fix === null
-      ? 'The message has no coordinates. Describe where you are.'
-      : `Using your last known position, ${formatFixAge(fix, now)}.`;
+    fix === null ? 'Describe where you are instead.' : 'Using your last known position.';
   return (
     <Banner
       tone="gold"

@@ -39,11 +39,11 @@ export function ResultStep({ flow, onClose }: ResultStepProps): ReactElement {
           message="Paste the message into any messenger, or read the coordinates out."
         />
       )}
-      <CopyableMessage phone={recipient.phone} message={flow.message} />
+      <CopyableMessage phone={recipient.phone} message={flow.message} isPrimary={!isOpened} />
       <Button
         label={isOpened ? 'Open SMS again' : 'Try SMS again'}
         icon="message-alert-outline"
-        variant="danger"
+        variant={isOpened ? 'danger' : 'secondary'}
         onPress={flow.openComposer}
       />
       <CallOrCloseRow phone={recipient.phone} closeLabel="Close" onClose={onClose} />

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { MessagePreview } from '../../components/MessagePreview';
-import { formatPosition } from '../../domain/emergency/message';
+import { MessageBubble } from '../../components/MessagePreview';
 import type { StoredContact } from '../../hooks/useEmergencyContact';
-import { useUnits } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/tokens';
 import { ContactFields } from '../EmergencyContact/ContactFields';
 import type { ContactForm } from '../EmergencyContact/useContactForm';
 import { LocationStatus } from './LocationStatus';
+import { PositionSummary } from './PositionSummary';
 import { StepHeader } from './StepHeader';
 import type { AlertFlow } from './useAlertFlow';
 
@@ -22,13 +21,12 @@ interface SetupStepProps {
 
 /** Asks for the contact when SOS has no number. */
 export function SetupStep({ flow, contact, form, onCancel }: SetupStepProps): ReactElement {
-  const units = useUnits();
-  const { fix, status } = flow.location;
-  const heading = status === 'current' ? 'Your position' : 'Your last known position';
   return (
     <>
       <StepHeader title="Emergency contact" subtitle="Who should get your alert?" />
-      {fix !== null && <MessagePreview message={`${heading}\n${formatPosition(fix, units)}`} />}
+      <MessageBubble>
+        <PositionSummary location={flow.location} />
+      </MessageBubble>
       <LocationStatus location={flow.location} />
       <ContactFields contact={contact} form={form} />
       <Button

@@ -20,6 +20,7 @@ export interface AlertFlow {
   step: AlertStep;
   location: AlertLocation;
   recipient: Recipient;
+  template: string;
   message: string;
   placeName: string;
   isOpeningComposer: boolean;
@@ -66,6 +67,7 @@ export function useAlertFlow(search: LocationSearch, contact: StoredContact): Al
     step: getStep(),
     location,
     recipient,
+    template,
     message,
     placeName,
     isOpeningComposer: composer.status === 'opening',

@@ -33,7 +33,8 @@ export function ContactFields({ contact, form }: ContactFieldsProps): ReactEleme
       )}
       <TextField
         label="Phone number"
-        hint="With the country code, such as +44 or +1."
+        placeholder="+ country code and number"
+        hint="Kept only in this phone’s secure storage."
         keyboardType="phone-pad"
         // Autofill would offer the user's own number and name.
         autoComplete="off"

@@ -20,7 +20,7 @@ export function MessageCard({ form }: { form: ContactForm }): ReactElement {
       <TextField
         label="Your text"
         placeholder={DEFAULT_TEMPLATE}
-        hint="Keep it short. A short SMS gets through a weak signal."
+        hint="A short text suits a weak signal."
         multiline
         {...form.getFieldProps('template')}
       />

@@ -120,10 +120,17 @@ describe('switches and choices', () => {
 describe('during a recording', () => {
   it('says that weight and auto-pause apply from the next activity', async () => {
     await act(() =>
-      app.services.recorder.start({ activityType: 'run', mode: 'free', trackId: null, isReversed: false }),
+      app.services.recorder.start({
+        activityType: 'run',
+        mode: 'free',
+        trackId: null,
+        isReversed: false,
+      }),
     );
 
-    expect(screen.getAllByText(/applies from your next activity/, { includeHiddenElements: true })).toHaveLength(2);
+    expect(
+      screen.getAllByText(/applies from your next activity/, { includeHiddenElements: true }),
+    ).toHaveLength(2);
   });
 });
 
