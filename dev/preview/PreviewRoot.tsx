@@ -34,7 +34,6 @@ export function PreviewRoot({ launch }: PreviewRootProps): ReactElement {
       ...PHONE,
       marginRight: isPanelDocked ? PANEL_WIDTH + PANEL_GAP : 0,
       backdropColor: colors.inset,
-      bezelColor: 'black',
     });
   }, [hasFrame, isPanelDocked, colors]);
 

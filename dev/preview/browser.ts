@@ -26,7 +26,6 @@ export interface FrameLayout {
   /** The space that stays free to the right of the frame. */
   marginRight: number;
   backdropColor: string;
-  bezelColor: string;
 }
 
 /**
@@ -43,7 +42,7 @@ export function showPhoneFrame(layout: FrameLayout): () => void {
       height: min(${layout.height}px, 100% - 48px);
       margin-right: ${layout.marginRight}px;
       border-radius: ${layout.radius}px;
-      box-shadow: 0 0 0 8px ${layout.bezelColor};
+      box-shadow: 0 0 0 8px black, inset 0 0 0 1px black;
       transform: translateZ(0);
     }
     body > :not(#root) > div { border-radius: ${layout.radius}px; contain: paint; }`;

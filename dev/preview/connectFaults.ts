@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import type { FakeAdapters } from '../fakes/createFakeAdapters';
+import { fakeMapStore } from '../fakes/FakeMapView';
 import { emitAppActivation } from './browser';
 import type { Controls } from './controls';
 import type { Simulator } from './Simulator';
@@ -20,6 +21,7 @@ export function connectFaults(adapters: FakeAdapters, simulator: Simulator): voi
     if (controls.gps === 'noLocation') location.lastKnownFix = null;
     databaseFaults.isOpenFailing = controls.isDatabaseOpenFailing;
     databaseFaults.remainingWriteCount = controls.isDatabaseWriteFailing ? 0 : Infinity;
+    fakeMapStore.setState({ isFailing: controls.isMapFailing });
     sms.behavior = controls.isSmsUnavailable ? 'unavailable' : 'available';
     system.hasBatteryOptimization = controls.isBatteryOptimized;
   }

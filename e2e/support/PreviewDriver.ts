@@ -36,7 +36,9 @@ export class PreviewDriver {
 
   async waitForApp(): Promise<void> {
     await this.getHandle();
-    await this.page.locator('#root [role=button]').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+    // The handle of the control panel has no text, and appears before the app's first screen.
+    const appButtons = this.page.getByTestId('phone').getByRole('button');
+    await appButtons.filter({ hasText: /./ }).first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
 
   /** Calls `callback` in the page. `argument` and the result must be serializable. */

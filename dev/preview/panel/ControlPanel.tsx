@@ -17,16 +17,16 @@ export function ControlPanel({ preview }: PanelProps): ReactElement {
       <AppText variant="heading" role="heading">
         Preview controls
       </AppText>
-      <AthleteCard preview={preview} />
-      <FaultsCard preview={preview} />
-      <OutputCard preview={preview} />
-      <Card title="Data">
+      <Card>
         <ChipRow label="Reset to">
           <Chip label="Fresh install" onPress={() => void resetPreview('empty')} />
           <Chip label="Sample data" onPress={() => void resetPreview('sample')} />
           <Chip label="1,000 tracks" onPress={() => void resetPreview('large')} />
         </ChipRow>
       </Card>
+      <AthleteCard preview={preview} />
+      <FaultsCard preview={preview} />
+      <OutputCard preview={preview} />
     </ScrollView>
   );
 }
