@@ -23,6 +23,7 @@ test('restores a deleted track from a backup', async ({ preview }) => {
   });
   await preview.press('Settings', 'tab');
   const backup = await downloadFile(preview, 'Create backup');
+  await preview.press('Done');
   await preview.run(({ services }) =>
     services.database.write((sql) => sql.run('DELETE FROM tracks')),
   );

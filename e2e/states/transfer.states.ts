@@ -71,7 +71,7 @@ defineState('import-merged', async (preview) => {
 
 defineState('import-error', async (preview) => {
   await importFiles(preview, [NOT_GPX]);
-  await preview.getText('Nothing imported').waitFor();
+  await preview.getText('No track points found').waitFor();
 });
 
 defineState('export-picker', async (preview) => {
@@ -92,6 +92,7 @@ defineState('backup-restore-result', async (preview) => {
   await preview.open();
   await preview.press('Settings', 'tab');
   const backup = await downloadFile(preview, 'Create backup');
+  await preview.press('Done');
   await preview.run(({ services }) =>
     services.database.write((sql) => sql.run('DELETE FROM tracks')),
   );

@@ -1,49 +1,50 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { CancellationError } from '../domain/errors';
 import type { TransferOptions } from '../services/transfer/BackupExporter';
 import type { RestoreResult } from '../services/transfer/LibraryMerger';
 import { useServices } from './useServices';
 
 export interface Transfer<Result> {
-  /** Whole percent while the transfer works, else null. */
+  /** Whole percent from the start of the work until `close`, else null. */
   percent: number | null;
   result: Result | undefined;
-  /** A cancellation is not an error. */
   error: Error | null;
   start(): void;
-  cancel(): void;
-  /** Clears `result` and `error`. */
-  reset(): void;
+  /** Cancels the work if it is running, and clears its outcome. */
+  close(): void;
 }
 
 function useTransfer<Result>(
   run: (options: Required<TransferOptions>) => Promise<Result>,
 ): Transfer<Result> {
   const [percent, setPercent] = useState<number | null>(null);
-  const controllerRef = useRef<AbortController>(null);
   const mutation = useMutation({
-    mutationFn: () => {
-      controllerRef.current = new AbortController();
-      const onProgress = (fraction: number): void => setPercent(Math.floor(fraction * 100));
-      return run({ signal: controllerRef.current.signal, onProgress });
-    },
-    onSettled: () => setPercent(null),
+    mutationFn: ({ signal }: AbortController) =>
+      run({
+        signal,
+        onProgress(fraction) {
+          if (!signal.aborted) setPercent(Math.floor(fraction * 100));
+        },
+      }),
   });
   return {
     percent,
     result: mutation.data,
-    error: mutation.error instanceof CancellationError ? null : mutation.error,
-    start: () => {
-      if (!mutation.isPending) mutation.mutate();
+    error: mutation.error,
+    start() {
+      if (!mutation.isPending) mutation.mutate(new AbortController());
     },
-    cancel: () => controllerRef.current?.abort(),
-    reset: mutation.reset,
+    close() {
+      mutation.variables?.abort();
+      mutation.reset();
+      setPercent(null);
+    },
   };
 }
 
-export function useCreateBackup(): Transfer<void> {
+/** Writes a backup and opens the share sheet. The result is the file's name. */
+export function useCreateBackup(): Transfer<string> {
   const { backupExporter } = useServices();
   return useTransfer((options) => {
     options.onProgress(0);

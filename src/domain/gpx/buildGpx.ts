@@ -95,6 +95,8 @@ export function createGpxFileName(
   session: Session | null,
 ): string {
   const time = session ? getStartTime(session) : toPhoneTime(track.createdAt);
-  const slug = slugify(track.name, { lower: true, strict: true }).slice(0, MAX_SLUG_LENGTH);
+  // `slugify` would spell angle brackets as words, and join the words around a slash.
+  const words = track.name.replace(/[<>/]/g, ' ');
+  const slug = slugify(words, { lower: true, strict: true }).slice(0, MAX_SLUG_LENGTH);
   return `${slug || 'track'}-${toWallClock(time).format('YYYY-MM-DD')}.gpx`;
 }

@@ -8,7 +8,7 @@ export function checkEnvelope(xml: string): void {
   if (!/\S/.test(xml)) throw new NoTrackPointsError('The file is empty.');
 
   const head = xml.slice(0, MARGIN_LENGTH).replace(/<!--[^]*?(-->|$)/g, '');
-  const root = /<(?:[\w.-]+:)?(\w[\w.-]*)[^<>]*?(\/?)(?:>|$)/.exec(head);
+  const root = /<(?:[\w.-]+:)?(\w[\w.-]*)([^<>]*>)?/.exec(head);
   if (root === null || !/^\s*</.test(head)) {
     throw new NoTrackPointsError(
       'This is not a GPX file. Export the activity as GPX and try again.',
@@ -21,7 +21,8 @@ export function checkEnvelope(xml: string): void {
     const format = root[1].slice(0, 40);
     throw new NoTrackPointsError(`This is a “${format}” document. Export it as GPX and try again.`);
   }
-  const isClosed = root[2] === '/' || /<\/(?:[\w.-]+:)?gpx\s*>/.test(xml.slice(-MARGIN_LENGTH));
+  const isClosed =
+    root[2]?.endsWith('/>') || /<\/(?:[\w.-]+:)?gpx\s*>/.test(xml.slice(-MARGIN_LENGTH));
   if (!isClosed) {
     throw new NoTrackPointsError(
       'The file is cut off before its end. Export or download it again.',

@@ -6,7 +6,7 @@ import { readPoints, type RunContent } from './readPoints';
 import { RUN_TAG, splitGpx } from './splitGpx';
 import { toName } from './values';
 import { parseActivityType } from './vocabulary';
-import { findElements, findText, parseXml, textParser, type XmlNode } from './xml';
+import { findElements, findText, parseXml, type XmlNode } from './xml';
 
 /** Called after each run of points with the fraction of the text that has been read. */
 export type Checkpoint = (fraction: number) => Promise<void>;
@@ -65,7 +65,7 @@ export async function parseGpx(
     await checkpoint(step.value.endIndex / xml.length);
   }
 
-  const [root = []] = findElements(parseXml(step.value, textParser), 'gpx');
+  const [root = []] = findElements(parseXml(step.value), 'gpx');
   const tracks: GpxTrack[] = [];
   for (const children of [...findElements(root, 'trk'), ...findElements(root, 'rte')]) {
     const track = readTrack(children, runs, fallbackName);

@@ -1,10 +1,10 @@
 import { isValidCoordinate } from '../geodesy';
 import { MAX_WAYPOINT_NAME_LENGTH } from '../validation';
-import type { GpxPoint, GpxWaypoint } from './GpxDocument';
+import { type GpxPoint, type GpxWaypoint, NoTrackPointsError } from './GpxDocument';
 import { type PointRun, RUN_TAG } from './splitGpx';
 import { parseDecimal, parseTime, parseUtcOffsetMin, toName } from './values';
 import { parseWaypointCategory } from './vocabulary';
-import { findElements, findText, parseXml, pointParser, textParser, type XmlNode } from './xml';
+import { findElements, findText, parseXml, type XmlNode } from './xml';
 
 // Devices write values such as -32768 and 1e25 for an unknown elevation.
 const MIN_ELEVATION_M = -12_000;
@@ -20,6 +20,20 @@ export interface RunContent {
   unreadableTime: string | null;
 }
 
+/**
+ * Drops indentation and turns the leading `ele` and `time` elements of each point into attributes.
+ * The library's cost is mostly per element, so this halves the time to read a typical file.
+ */
+function compactPoints(xml: string): string {
+  return xml
+    .replace(/>\s+</g, '><')
+    .replace(
+      /(<trkpt [^<>]*["'])>(?:<ele>([^<>"&]*)<\/ele>)?(?:<time>([^<>"&]*)<\/time>)?/g,
+      '$1 ele="$2" time="$3">',
+    )
+    .replace(/(<trkpt [^<>]*")><\/trkpt>/g, '$1/>');
+}
+
 function readWaypoint({ lat, lon, ele, t }: GpxPoint, children: XmlNode[]): GpxWaypoint {
   return {
     lat,
@@ -32,9 +46,9 @@ function readWaypoint({ lat, lon, ele, t }: GpxPoint, children: XmlNode[]): GpxW
   };
 }
 
-export function readPoints({ tagName, excerpt }: PointRun): RunContent {
+export function readPoints({ tagName, excerpt, pointCount }: PointRun): RunContent {
   const isWaypoint = tagName === 'wpt';
-  const [nodes] = findElements(parseXml(excerpt, isWaypoint ? textParser : pointParser), RUN_TAG);
+  const [nodes] = findElements(parseXml(excerpt, isWaypoint ? undefined : compactPoints), RUN_TAG);
   const content: RunContent = {
     points: [],
     waypoints: [],
@@ -46,21 +60,22 @@ export function readPoints({ tagName, excerpt }: PointRun): RunContent {
   for (const node of nodes) {
     const children = node[tagName];
     if (children === undefined) continue;
-    const lat = parseDecimal(node[':@']?.lat ?? '');
-    const lon = parseDecimal(node[':@']?.lon ?? '');
+    const attributes = node[':@'] ?? {};
+    const lat = parseDecimal(attributes.lat ?? '');
+    const lon = parseDecimal(attributes.lon ?? '');
     const point: GpxPoint = { lat, lon, ele: null, t: null, segmentIndex: 0 };
     if (!isValidCoordinate(point)) {
       content.invalidPointCount++;
       continue;
     }
 
-    const elevationText = findText(children, 'ele');
+    const elevationText = attributes.ele?.trim() || findText(children, 'ele');
     if (elevationText !== '') {
       const ele = parseDecimal(elevationText);
       if (ele >= MIN_ELEVATION_M && ele <= MAX_ELEVATION_M) point.ele = ele;
       else content.invalidElevationCount++;
     }
-    const timeText = findText(children, 'time');
+    const timeText = attributes.time?.trim() || findText(children, 'time');
     if (timeText !== '') {
       point.t = parseTime(timeText);
       if (point.t === null) content.unreadableTime ??= timeText;
@@ -69,6 +84,10 @@ export function readPoints({ tagName, excerpt }: PointRun): RunContent {
 
     if (isWaypoint) content.waypoints.push(readWaypoint(point, children));
     else content.points.push(point);
+  }
+  // The validator accepts a stray `<!`, after which the parser nests the next points wrongly.
+  if (content.points.length + content.waypoints.length + content.invalidPointCount < pointCount) {
+    throw new NoTrackPointsError(`The file is damaged after line ${excerpt.getSourceLine(1, 1)}.`);
   }
   return content;
 }

@@ -9,6 +9,7 @@ export interface PointRun {
   /** The name of the run's elements, without a prefix: `trkpt`, `rtept` or `wpt`. */
   tagName: string;
   excerpt: Excerpt;
+  pointCount: number;
   /** The index in the source text after the last point. */
   endIndex: number;
 }
@@ -30,7 +31,7 @@ const TERMINATOR_BY_OPENER: Record<string, string> = {
 /** Yields the tags of points and extensions, outside comments, CDATA and processing instructions. */
 function* findTags(xml: string): Generator<Tag> {
   const pattern =
-    /<(?:(\/?)(?:[\w.-]+:)?(trkpt|rtept|wpt|extensions)(?:[\s/][^<>]*)?>|!--|!\[CDATA\[|\?)/g;
+    /<(?:(\/?)(?:[\w.-]+:)?(trkpt|rtept|wpt|extensions)(?:[\s/][^>]*)?>|!--|!\[CDATA\[|\?)/g;
   for (let match = pattern.exec(xml); match !== null; match = pattern.exec(xml)) {
     const endIndex = pattern.lastIndex;
     if (match[2] === undefined) {
@@ -45,12 +46,13 @@ function* findTags(xml: string): Generator<Tag> {
   }
 }
 
-/** True when there is no element between two points, so that they are siblings. */
-function areSiblings(xml: string, previous: Tag, next: Tag): boolean {
-  if (previous.name !== next.name) return false;
-  if (xml.indexOf('<', previous.endIndex) === next.startIndex) return true;
-  const between = xml.slice(previous.endIndex, next.startIndex);
-  return !/<(?!!--)/.test(between);
+/** True when `next` does not belong to the run of `pointCount` points whose last tag is `last`. */
+function isRunComplete(xml: string, last: Tag, next: Tag, pointCount: number): boolean {
+  // A point that starts inside another is malformed, and ending the run reports that early.
+  if (!last.isEnd) return next.isStart && next.name !== 'extensions';
+  if (pointCount >= MAX_POINTS_PER_RUN || last.name !== next.name) return true;
+  const hasElementBetween = /<(?!!--)/.test(xml.slice(last.endIndex, next.startIndex));
+  return hasElementBetween;
 }
 
 /**
@@ -60,9 +62,8 @@ function areSiblings(xml: string, previous: Tag, next: Tag): boolean {
  */
 export function* splitGpx(xml: string): Generator<PointRun, Excerpt> {
   const remainder = new Excerpt(xml);
-  let run: PointRun | null = null;
+  let run: PointRun | undefined;
   let runCount = 0;
-  let pointCount = 0;
   let lastPointTag: Tag | null = null;
   let extensionsDepth = 0;
   /** Everything before this index has been copied or skipped. */
@@ -77,16 +78,16 @@ export function* splitGpx(xml: string): Generator<PointRun, Excerpt> {
 
   for (const tag of findTags(xml)) {
     const isExtensions = tag.name === 'extensions';
+    // A point that ends inside its extensions is malformed. They are then kept for the validator.
+    if (tag.name === run?.tagName) extensionsDepth = 0;
     if (extensionsDepth > 0) {
       if (isExtensions) extensionsDepth += Number(tag.isStart) - Number(tag.isEnd);
       if (extensionsDepth === 0) cursor = tag.endIndex;
       continue;
     }
-    if (run && lastPointTag?.isEnd) {
-      if (pointCount >= MAX_POINTS_PER_RUN || !areSiblings(xml, lastPointTag, tag)) {
-        yield closeRun(run, lastPointTag.endIndex);
-        run = null;
-      }
+    if (run && lastPointTag && isRunComplete(xml, lastPointTag, tag, run.pointCount)) {
+      yield closeRun(run, lastPointTag.isEnd ? lastPointTag.endIndex : tag.startIndex);
+      run = undefined;
     }
     if (isExtensions) {
       if (tag.isEnd) continue;
@@ -95,15 +96,14 @@ export function* splitGpx(xml: string): Generator<PointRun, Excerpt> {
       extensionsDepth = 1;
       continue;
     }
-    if (run === null && tag.isStart) {
+    if (!run && tag.isStart) {
       remainder.appendRange(cursor, tag.startIndex);
       remainder.appendText(`<${RUN_TAG} index="${runCount++}"/>`, tag.startIndex);
       cursor = tag.startIndex;
-      run = { tagName: tag.name, excerpt: new Excerpt(xml), endIndex: cursor };
+      run = { tagName: tag.name, excerpt: new Excerpt(xml), pointCount: 0, endIndex: cursor };
       run.excerpt.appendText(`<${RUN_TAG}>`, cursor);
-      pointCount = 0;
     }
-    if (tag.isStart) pointCount++;
+    if (run && tag.isStart) run.pointCount++;
     lastPointTag = tag;
   }
 

@@ -8,10 +8,10 @@ const MAX_PLAUSIBLE_T = Date.UTC(2100, 0);
 
 /** Returns NaN unless `text` is a decimal number, written with a point or a comma. */
 export function parseDecimal(text: string): number {
-  const value = Number(text);
+  const decimal = text.replace(',', '.');
+  const value = Number(decimal);
   // `Number` alone reads "" as 0 and "0x10" as 16, which `parseFloat` does not.
-  if (value === parseFloat(text)) return value;
-  return text.includes(',') ? parseDecimal(text.replace(',', '.')) : NaN;
+  return value === parseFloat(decimal) ? value : NaN;
 }
 
 function getOffsetMin(match: RegExpExecArray): number | null {
@@ -54,6 +54,6 @@ export function isPlausibleTime(t: number | null): t is number {
 
 /** Puts `text` on one line and shortens it to `maxLength` code points. */
 export function toName(text: string, maxLength: number): string {
-  const line = text.replace(/\s*[\n\r\t]\s*/g, ' ').trim();
+  const line = text.trim().replace(/\s+/g, (space) => (/[\n\r\t]/.test(space) ? ' ' : space));
   return [...line.slice(0, 2 * maxLength)].slice(0, maxLength).join('').trim();
 }

@@ -25,7 +25,7 @@ const ACTIVITY_PATTERNS: [RegExp, ActivityType][] = [
   [/motor/, 'other'],
   [/\bski|skiing|ski$|snowboard/, 'ski'],
   [/run|jog|^9$/, 'run'],
-  [/cycl|bik(e|ing)|\bride\b|mtb|^1$/, 'cycle'],
+  [/cycl|bik(e|ing)|ride\b|mtb|^1$/, 'cycle'],
   [/hik(e|ing)|trek|mountaineering|^4$/, 'hike'],
   [/walk|^10$/, 'walk'],
   [/^other$|swim|rowing|kayak|canoe|paddl|skat(e|ing)|sail/, 'other'],

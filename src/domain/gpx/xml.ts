@@ -1,7 +1,8 @@
-import { type X2jOptions, XMLParser, XMLValidator } from 'fast-xml-parser';
+import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import type { Excerpt } from './Excerpt';
 import { NoTrackPointsError } from './GpxDocument';
+import { RUN_TAG } from './splitGpx';
 
 /** A node as the parser gives it in document order: `{ name: children }` or `{ '#text': text }`. */
 export type XmlNode = { [name: string]: XmlNode[] | undefined } & {
@@ -9,35 +10,56 @@ export type XmlNode = { [name: string]: XmlNode[] | undefined } & {
   '#text'?: string;
 };
 
-const OPTIONS: X2jOptions = {
+const parser = new XMLParser({
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
   removeNSPrefix: true,
-  parseTagValue: false,
+  // Trimming each piece of text would drop the spaces around a CDATA section.
+  trimValues: false,
+  // Null keeps a value as text, so that the name "007" does not become a number.
+  tagValueProcessor: () => null,
+  attributeValueProcessor: () => null,
   // Also enables character references such as `&#233;`.
   htmlEntities: true,
   jPath: false,
-};
+});
 
-/** Keeps the spaces around CDATA sections, which names and notes need. */
-export const textParser = new XMLParser({ ...OPTIONS, trimValues: false });
-export const pointParser = new XMLParser(OPTIONS);
+const MAX_DETAIL_LENGTH = 60;
+/** These messages of the validator name positions and tags of the excerpt that the file lacks. */
+const UNCLOSED_TAG_PATTERN = new RegExp(`^Expected closing|^Unclosed|^Invalid '\\[|${RUN_TAG}`);
 
-/** Validates and parses `excerpt`, and returns its top-level nodes. */
-export function parseXml(excerpt: Excerpt, parser: XMLParser): XmlNode[] {
-  const xml = excerpt.getText();
-  const validation = XMLValidator.validate(xml);
-  if (validation !== true) {
-    const { line, col, msg } = validation.err;
-    const sourceLine = excerpt.getSourceLine(line, col ?? 1);
-    throw new NoTrackPointsError(`The file is damaged on line ${sourceLine}: ${msg}`);
-  }
+function assertWellFormed(excerpt: Excerpt): void {
+  const validation = XMLValidator.validate(excerpt.getText());
+  if (validation === true) return;
+  const { line, col, msg } = validation.err;
+  const detail = UNCLOSED_TAG_PATTERN.test(msg)
+    ? 'a tag is not closed'
+    : msg.replace(/\.$/, '').slice(0, MAX_DETAIL_LENGTH);
+  const sourceLine = excerpt.getSourceLine(line, col ?? 1);
+  throw new NoTrackPointsError(`The file is damaged on line ${sourceLine}: ${detail}.`);
+}
+
+/**
+ * Parses and validates `excerpt`, and returns its top-level nodes. `compact` returns an equivalent
+ * text that is quicker to read.
+ */
+export function parseXml(excerpt: Excerpt, compact?: (xml: string) => string): XmlNode[] {
+  const xml = compact ? compact(excerpt.getText()) : excerpt.getText();
+  let nodes: XmlNode[];
   try {
-    return parser.parse(xml) as XmlNode[];
+    // The parser runs first, because only it stops early on deep nesting.
+    nodes = parser.parse(xml) as XmlNode[];
   } catch (error) {
-    throw new NoTrackPointsError(`The file’s XML cannot be read: ${(error as Error).message}`);
+    if (/nested tags/.test(String(error))) {
+      throw new NoTrackPointsError('The file’s elements are nested too deeply for a GPX file.');
+    }
+    assertWellFormed(excerpt);
+    throw new NoTrackPointsError('The file is damaged and cannot be read as XML.');
   }
+  if (XMLValidator.validate(xml) === true) return nodes;
+  assertWellFormed(excerpt);
+  return parseXml(excerpt);
 }
 
 /** Returns the children of each element called `name` among `nodes`. */

@@ -2,9 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorBanner } from '../../components/Banner';
+import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/EmptyState';
+import { IconBadge } from '../../components/IconBadge';
+import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
 import { useImportControls, useImportState, useStartImport } from '../../hooks/useImport';
 import type { ScreenProps } from '../../navigation/routes';
@@ -41,11 +43,34 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
     ) : (
       <Button label="Cancel" variant="secondary" onPress={() => controls.cancelImport()} />
     );
+  const items = createListItems(state);
+  if (items.length === 1 && items[0].kind === 'failed') {
+    const { title, reason, fileName } = items[0];
+    return (
+      <Screen footer={footer}>
+        {header}
+        <ScreenScrollView>
+          <EmptyState
+            illustration={<IconBadge icon="file-alert-outline" tone="danger" size={96} />}
+            title={title}
+            message={reason}
+          >
+            <Banner
+              tone="neutral"
+              icon="file-outline"
+              title={fileName}
+              message="Your tracks are unchanged."
+            />
+          </EmptyState>
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
   return (
     <Screen footer={footer}>
       {header}
       <FlashList
-        data={createListItems(state)}
+        data={items}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.kind}
         renderItem={({ item }) => <ImportRow item={item} />}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
@@ -10,8 +9,9 @@ import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
+import { describeError } from '../../domain/errors';
 import { type Transfer, useCreateBackup, useRestoreBackup } from '../../hooks/useBackup';
-import { RestoreResultSheet } from './RestoreResultSheet';
+import { BackupOutcome, OutcomeHeader, RestoreOutcome } from './BackupOutcome';
 
 export function BackupCard(): ReactElement {
   const backup = useCreateBackup();
@@ -33,55 +33,63 @@ export function BackupCard(): ReactElement {
         <ListRow
           label="Restore from backup"
           title="Restore from backup"
-          subtitle="Adds what is missing and overwrites nothing"
+          subtitle="Adds only what is missing"
           leading={<IconBadge icon="backup-restore" tone="ghost" />}
           onPress={restore.start}
         />
       </View>
       <TransferSheet
         transfer={backup}
-        title="Creating backup"
-        progressLabel="Writing tracks and sessions"
+        progressTitle="Creating backup"
         errorTitle="No backup was made"
+        renderResult={(fileName) => <BackupOutcome fileName={fileName} />}
       />
       <TransferSheet
         transfer={restore}
-        title="Restoring backup"
-        progressLabel="Keep Retrace open"
+        progressTitle="Restoring backup"
         errorTitle="Nothing was restored"
+        renderResult={(result) => <RestoreOutcome result={result} />}
       />
-      {restore.result && <RestoreResultSheet result={restore.result} onClose={restore.reset} />}
     </Card>
   );
 }
 
-interface TransferSheetProps {
-  transfer: Transfer<unknown>;
-  title: string;
-  progressLabel: string;
+interface TransferSheetProps<Result> {
+  transfer: Transfer<Result | null>;
+  progressTitle: string;
   errorTitle: string;
+  renderResult: (result: Result) => ReactElement;
 }
 
-/** Shows the progress of `transfer` and then its error, if it has one. */
-function TransferSheet({
-  transfer: { percent, error, cancel, reset },
-  title,
-  progressLabel,
+/** Shows the progress of `transfer`, and then its result or its error. */
+function TransferSheet<Result>({
+  transfer: { percent, result, error, close },
+  progressTitle,
   errorTitle,
-}: TransferSheetProps): ReactElement | null {
-  if (error !== null) {
+  renderResult,
+}: TransferSheetProps<Result>): ReactElement | null {
+  if (error || result) {
     return (
-      <Sheet key="error" title={title} onClose={reset}>
-        <ErrorBanner title={errorTitle} error={error} />
-        <Button label="Done" variant="secondary" onPress={reset} />
+      <Sheet onClose={close}>
+        {result ? (
+          renderResult(result)
+        ) : (
+          <OutcomeHeader
+            icon="alert-circle-outline"
+            tone="danger"
+            title={errorTitle}
+            message={describeError(error)}
+          />
+        )}
+        <Button label="Done" variant={error ? 'secondary' : 'primary'} onPress={close} />
       </Sheet>
     );
   }
   if (percent === null) return null;
   return (
-    <Sheet key="progress" title={title} onClose={cancel}>
-      <ProgressBar label={progressLabel} percent={percent} />
-      <Button label="Cancel" variant="secondary" onPress={cancel} />
+    <Sheet title={progressTitle} onClose={close}>
+      <ProgressBar label="Keep Retrace open until this is done" percent={percent} />
+      <Button label="Cancel" variant="secondary" onPress={close} />
     </Sheet>
   );
 }

@@ -17,20 +17,23 @@ export interface TransferOptions {
   onProgress?(fraction: number): void;
 }
 
-/** Writes the library to one file. Each read covers one track or session, so a recording's writes run in between. */
+/**
+ * Writes the library to one file. Each read covers one track or session, which bounds memory and
+ * lets the writes of a recording run in between.
+ */
 export class BackupExporter {
   constructor(
     private readonly database: Database,
     private readonly adapters: Pick<Adapters, 'clock' | 'files' | 'system'>,
   ) {}
 
-  exportBackup(options: TransferOptions = {}): Promise<void> {
+  /** Resolves to the name of the file once the share sheet has closed. */
+  async exportBackup(options: TransferOptions = {}): Promise<string> {
     const createdAt = this.adapters.clock.now();
-    return this.adapters.files.shareFile({
-      name: `retrace-backup-${toWallClock(toPhoneTime(createdAt)).format('YYYY-MM-DD')}.jsonl`,
-      mimeType: 'application/x-ndjson',
-      chunks: this.writeLines(createdAt, options),
-    });
+    const name = `retrace-backup-${toWallClock(toPhoneTime(createdAt)).format('YYYY-MM-DD')}.jsonl`;
+    const chunks = this.writeLines(createdAt, options);
+    await this.adapters.files.shareFile({ name, mimeType: 'application/x-ndjson', chunks });
+    return name;
   }
 
   private async *writeLines(createdAt: number, options: TransferOptions): AsyncGenerator<string> {
