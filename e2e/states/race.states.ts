@@ -1,8 +1,8 @@
 import { defineState } from '../support/defineState';
 import { openRaceSetup, openSetup, raceLakeLoop } from '../support/recording';
 
-const FAST_MPS = 3.7;
-const SLOW_MPS = 3.4;
+const FAST_MPS = 3.38;
+const SLOW_MPS = 3.1;
 
 defineState('setup-race', async (preview) => {
   await openRaceSetup(preview, 'Lake loop');
@@ -58,7 +58,7 @@ defineState('race-calibration', async (preview) => {
   await preview.advance(6);
 });
 
-defineState('race-finished', (preview) => raceLakeLoop(preview, FAST_MPS, 1425));
+defineState('race-finished', (preview) => raceLakeLoop(preview, FAST_MPS, 1560));
 
 defineState('navigate-live', async (preview) => {
   await preview.open();
@@ -70,13 +70,13 @@ defineState('navigate-live', async (preview) => {
 });
 
 defineState('save-new-best', async (preview) => {
-  await raceLakeLoop(preview, FAST_MPS, 1425);
+  await raceLakeLoop(preview, FAST_MPS, 1560);
   await preview.press('Stop');
   await preview.getControl('Save').waitFor();
 });
 
 defineState('save-finish-line', async (preview) => {
-  await raceLakeLoop(preview, FAST_MPS, 1300);
+  await raceLakeLoop(preview, FAST_MPS, 1450);
   await preview.setControls({ isRepeating: true });
   await preview.advance(220);
   await preview.press('Stop');
@@ -84,7 +84,7 @@ defineState('save-finish-line', async (preview) => {
 });
 
 defineState('save-not-eligible', async (preview) => {
-  await raceLakeLoop(preview, FAST_MPS, 1160);
+  await raceLakeLoop(preview, FAST_MPS, 1270);
   await preview.press('Stop');
   await preview.getControl('Save').waitFor();
 });

@@ -1,4 +1,5 @@
 import { getDistanceM, projectOntoLeg } from '../geodesy';
+import { clamp } from '../interpolation';
 import type { ProfileSample } from '../recording/ProfileSample';
 import type { SampledRoute } from './SampledRoute';
 
@@ -22,7 +23,10 @@ const COVERAGE_SLACK_M = 20;
 /** Route advance during a manual pause up to this is GPS noise and rounding to samples. */
 const PAUSE_SLACK_M = 15;
 
-const REFINEMENT_HALF_WIDTH = 2;
+const REFINEMENT_HALF_WIDTH = 4;
+/** Just after a turnaround both directions fit the position, and going backward is the wrong one. */
+const COST_PER_REGRESSION_M = 4;
+const MAX_REGRESSION_COST = 20;
 
 /** One hypothesis of where the athlete is, with the totals of the cheapest path that leads there. */
 interface Candidate {
@@ -161,11 +165,18 @@ export class RouteMatcher {
     const centerIndex = this.route.getIndexAt(expectedM);
     const endIndex = Math.min(samples.length - 1, centerIndex + REFINEMENT_HALF_WIDTH);
 
+    const previousM = this.progressM;
     let lowestCost = Infinity;
     for (let index = Math.max(0, centerIndex - REFINEMENT_HALF_WIDTH); index < endIndex; index++) {
       const { fraction, distanceM } = projectOntoLeg(sample, samples[index], samples[index + 1]);
       const progressM = (index + fraction) * spacingM;
-      const cost = distanceM + COST_PER_MISMATCH_M * Math.abs(progressM - expectedM);
+      const regressionCost = clamp(
+        COST_PER_REGRESSION_M * (previousM - progressM),
+        0,
+        MAX_REGRESSION_COST,
+      );
+      const cost =
+        distanceM + regressionCost + COST_PER_MISMATCH_M * Math.abs(progressM - expectedM);
       if (distanceM <= CORRIDOR_M && cost < lowestCost) {
         lowestCost = cost;
         this.progressM = progressM;

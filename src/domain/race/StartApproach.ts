@@ -12,6 +12,7 @@ export class StartApproach {
 
   constructor(private readonly start: Coordinate) {}
 
+  /** True once a position has been seen that was not at the start. */
   get hasPosition(): boolean {
     return this.closestM !== Infinity;
   }

@@ -13,7 +13,7 @@ import { Announcer } from './Announcer';
 import type { Target } from './loadTarget';
 import type { RecordingView } from './RecordingView';
 
-/** An older fix is a backlog: it is recorded, but it is not announced and starts no race. */
+/** An older fix is a backlog: it is recorded, but not announced. */
 const MAX_FRESH_AGE_MS = 15_000;
 
 export interface RecordingDependencies {
@@ -31,12 +31,14 @@ export class Recording {
   recoveredEndT: number | null = null;
 
   private readonly approach: StartApproach | null;
+  private readonly createdAtMs: number;
 
   constructor(
     private readonly dependencies: RecordingDependencies,
     readonly plan: RecordingPlan,
     readonly target: Target | null,
   ) {
+    this.createdAtMs = dependencies.adapters.clock.now();
     this.announcer = new Announcer(dependencies.adapters, dependencies.settings);
     this.approach = target?.isRace ? new StartApproach(target.route.start) : null;
   }
@@ -70,7 +72,7 @@ export class Recording {
     const isFresh = Math.abs(nowMs - newestFix.t) <= MAX_FRESH_AGE_MS;
     if (isFresh || newestFix.t > (this.latestFix?.t ?? Infinity)) this.latestFix = newestFix;
 
-    if (this.session === null && isFresh) this.followApproach(newestFix);
+    if (this.session === null) this.followApproach(fixes, isFresh);
     if (this.session === null) return;
     this.session.addFixes(
       fixes,
@@ -105,11 +107,12 @@ export class Recording {
     };
   }
 
-  private followApproach(newestFix: Fix): void {
-    const wasGuided = this.approach?.hasPosition;
-    if (!this.approach?.detectArrival(newestFix)) return;
-    this.startSession(newestFix.t);
-    if (wasGuided) this.announcer.announceCues([{ kind: 'start' }]);
+  private followApproach(fixes: readonly Fix[], isFresh: boolean): void {
+    const { approach } = this;
+    const arrival = fixes.find((fix) => fix.t >= this.createdAtMs && approach?.detectArrival(fix));
+    if (arrival === undefined) return;
+    this.startSession(arrival.t);
+    if (isFresh && approach?.hasPosition) this.announcer.announceCues([{ kind: 'start' }]);
   }
 
   private takeCues(session: ActiveSession): Cue[] {

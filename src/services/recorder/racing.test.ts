@@ -1,4 +1,9 @@
-import { createMemoryApp, deliverFixes, relaunchApp } from '../../../dev/fakes/createMemoryApp';
+import {
+  createMemoryApp,
+  deliverFixes,
+  MEMORY_APP_START_MS,
+  relaunchApp,
+} from '../../../dev/fakes/createMemoryApp';
 import {
   FREE_RUN,
   getSessionView,
@@ -13,7 +18,7 @@ import { expectInRange } from '../../../dev/testing/matchers';
 const LINE = createLinePath(1500);
 const BEST_POINTS = toTrackPoints(simulateFixes({ path: LINE, speedMps: 3 }));
 const simulateRace = (options) =>
-  simulateFixes({ path: LINE, speedMps: 3, startMs: Date.UTC(2027, 0, 10), ...options });
+  simulateFixes({ path: LINE, speedMps: 3, startMs: MEMORY_APP_START_MS, ...options });
 
 let app;
 let race;
@@ -44,6 +49,14 @@ describe('the start', () => {
       session: null,
       approach: { remainingM: expect.closeTo(270, 0) },
     });
+  });
+
+  it('is found inside a late batch', async () => {
+    const fixes = simulateRace({ path: [{ x: -300, y: 0 }, ...LINE], durationS: 200 });
+    await app.services.recorder.start(race);
+    app.adapters.clock.advance(300_000);
+    await app.adapters.location.emitFixes(fixes);
+    expectInRange(getSessionView(app).stats.elapsedTimeS, 100, 104);
   });
 
   it('does not count the approach against the athlete', async () => {
