@@ -17,7 +17,7 @@ export async function compareSession(preview: PreviewDriver, index = 0) {
   await preview.press('Compare');
   await preview.page.getByRole('radio').nth(index).click();
   await preview.page.getByRole('dialog').waitFor({ state: 'detached' });
-  await preview.getText(/^Against|No shared stretch/).waitFor();
+  await preview.getText(/^vs |No shared stretch/).waitFor();
 }
 
 export async function chooseAction(preview: PreviewDriver, label: string) {

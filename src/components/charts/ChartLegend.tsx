@@ -45,28 +45,33 @@ export function LineSwatch({ color, stroke }: LineAppearance): ReactElement {
   );
 }
 
-/** Stays on one line, so that the plot does not move while a cursor changes the values. */
+/**
+ * No text wraps, so that the plot does not move while a cursor changes the values. Several entries
+ * show their values below their labels, because one line is too short for them in large text.
+ */
 export function ChartLegend({ entries }: { entries: readonly LegendEntry[] }): ReactElement {
   return (
     <View style={styles.legend}>
       {entries.map(({ label, value, color, stroke }, index) => (
-        <View key={index} style={styles.entry}>
-          {color && <LineSwatch color={color} stroke={stroke} />}
-          <AppText
-            variant="label"
-            color="muted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={styles.label}
-          >
-            {label}
-          </AppText>
+        <View key={index} style={entries.length > 1 ? styles.column : styles.row}>
+          <View style={styles.row}>
+            {color && <LineSwatch color={color} stroke={stroke} />}
+            <AppText
+              variant="label"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+          </View>
           {value !== undefined && (
             <AppText
               variant="labelStrong"
               color={color}
               maxFontSizeMultiplier={1.3}
-              style={[styles.fixed, styles.value]}
+              style={styles.value}
             >
               {value}
             </AppText>
@@ -78,9 +83,10 @@ export function ChartLegend({ entries }: { entries: readonly LegendEntry[] }): R
 }
 
 const styles = StyleSheet.create({
-  legend: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.md },
-  entry: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  legend: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.lg },
+  row: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  column: { minWidth: 72, alignItems: 'flex-end' },
   label: { flexShrink: 1 },
   fixed: { flexShrink: 0 },
-  value: { fontVariant: ['tabular-nums'] },
+  value: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

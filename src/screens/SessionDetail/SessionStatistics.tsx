@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '../../components/Divider';
-import { Figure } from '../../components/Figure';
 import {
   formatDistance,
   formatDuration,
@@ -13,7 +11,7 @@ import {
 } from '../../domain/format';
 import type { Session } from '../../domain/model';
 import { useUnits } from '../../hooks/useSettings';
-import { SPACING } from '../../theme/tokens';
+import { FigureGrid } from './FigureGrid';
 
 export function SessionStatistics({ session }: { session: Session }): ReactElement {
   const units = useUnits();
@@ -36,23 +34,9 @@ export function SessionStatistics({ session }: { session: Session }): ReactEleme
   };
   return (
     <>
-      <View style={styles.grid}>
-        {Object.entries(mainFigures).map(([label, measure]) => (
-          <Figure key={label} label={label} measure={measure} style={styles.cell} />
-        ))}
-      </View>
+      <FigureGrid measuresByLabel={mainFigures} />
       <Divider />
-      <View style={styles.grid}>
-        {Object.entries(detailFigures).map(([label, measure]) => (
-          <Figure key={label} label={label} measure={measure} size="small" style={styles.cell} />
-        ))}
-      </View>
+      <FigureGrid measuresByLabel={detailFigures} size="small" />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  // A figure that needs more than its column wraps the row instead of being clipped.
-  cell: { minWidth: '33.3%', paddingRight: SPACING.xs },
-});

@@ -96,7 +96,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   digits: { fontVariant: ['tabular-nums'] },
   fill: { flex: 1 },
-  name: { minWidth: '12%' },
+  name: { minWidth: '14%' },
   rate: { minWidth: '18%' },
   climb: { minWidth: '15%' },
   track: {

@@ -165,7 +165,7 @@ export function createTimeGainDiagram(
     entries: [
       {
         series: gain ? [gain] : [],
-        label: `Against ${comparedLabel}`,
+        label: `vs ${comparedLabel}`,
         value: LEAD_SCALE.formatValue(finalLeadS),
       },
     ],
