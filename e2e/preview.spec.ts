@@ -98,6 +98,12 @@ test.describe('in a desktop window', () => {
   });
 });
 
+test('starts with a new best on Lake loop, also early on a Monday', async ({ preview }) => {
+  await preview.open({ nowMs: Date.UTC(2027, 0, 11, 6) });
+
+  await expect(preview.getControl(/^Lake loop, .*9 sessions.*new best, Today/)).toBeVisible();
+});
+
 test('collapses the panel in a phone-sized window', async ({ preview, page }) => {
   await preview.open({ library: 'empty', hasControlPanel: true });
   const panel = page.getByRole('region', { name: 'Preview controls' });
