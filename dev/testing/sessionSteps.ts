@@ -50,5 +50,6 @@ export async function tapChart(name: string, leftFraction: number, topFraction: 
     x: toTouchX(leftFraction),
     y: TOUCH_MARGIN + topFraction * DEFAULT_PLOT_HEIGHT,
   };
-  await act(async () => fireGestureHandler(getByGestureTestId(`${name}-tap`), [position]));
+  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...position }));
+  await act(async () => fireGestureHandler(getByGestureTestId(`${name}-tap`), events));
 }

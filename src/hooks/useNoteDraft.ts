@@ -11,6 +11,8 @@ export interface NoteDraft {
   text: string;
   setText: (text: string) => void;
   isUnsaved: boolean;
+  /** True once an edit has been stored, until the next edit. */
+  hasSavedEdit: boolean;
   /** The failure of the latest write, while the text is still unsaved. */
   error: Error | null;
   /** Writes the text now, if it is unsaved. Resolves to false when the write fails. */
@@ -43,5 +45,12 @@ export function useNoteDraft(session: Session): NoteDraft {
     };
   }, [adapters.clock, isUnsaved, text]);
 
-  return { text, setText, isUnsaved, error: isUnsaved ? update.error : null, saveText };
+  return {
+    text,
+    setText,
+    isUnsaved,
+    hasSavedEdit: update.isSuccess && !isUnsaved,
+    error: isUnsaved ? update.error : null,
+    saveText,
+  };
 }

@@ -54,7 +54,9 @@ function describeDiagram({ title, entries, xScale, yScale }: Diagram): string {
     if (series.length === 0) return `${label}: no data.`;
     const { min, max } = getSeriesRange([series], 'y');
     const length = xScale.formatValue(getSeriesRange([series], 'x').max);
-    return `${label}: between ${yScale.formatValue(min)} and ${yScale.formatValue(max)} over ${length}.`;
+    const [low, high] = [min, max].map(yScale.formatValue);
+    const extent = low === high ? `steady at ${low}` : `between ${low} and ${high}`;
+    return `${label}: ${extent} over ${length}.`;
   });
   return [`${title} diagram.`, ...descriptions].join(' ');
 }

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createMemoryApp } from '../../../dev/fakes/createMemoryApp';
 import { pressControl, typeText } from '../../../dev/testing/renderApp';
@@ -25,7 +25,8 @@ describe('the note of a session', () => {
 
     await pauseTyping();
 
-    await waitFor(async () => expect(await readNote()).toBe('Windy'));
+    await screen.findByText('Saved');
+    expect(await readNote()).toBe('Windy');
   });
 
   it('is saved when the screen is left at once', async () => {
@@ -45,7 +46,8 @@ describe('the note of a session', () => {
     app.adapters.databaseFaults.remainingWriteCount = Infinity;
     await pressControl('Retry');
 
-    await waitFor(async () => expect(await readNote()).toBe('Windy'));
+    await screen.findByText('Saved');
+    expect(await readNote()).toBe('Windy');
   });
 
   it('stays on screen when it cannot be saved on leaving', async () => {

@@ -11,7 +11,7 @@ import { useNoteDraft } from '../../hooks/useNoteDraft';
 /** A note that saves itself. Leaving the screen waits for the write, and asks if that fails. */
 export function NoteField({ session }: { session: Session }): ReactElement {
   const navigation = useNavigation();
-  const { text, setText, isUnsaved, error, saveText } = useNoteDraft(session);
+  const { text, setText, isUnsaved, hasSavedEdit, error, saveText } = useNoteDraft(session);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isUnsaved, async ({ data: { action } }) => {
@@ -24,6 +24,7 @@ export function NoteField({ session }: { session: Session }): ReactElement {
       <TextField
         label="Note"
         placeholder="How did it go?"
+        hint={hasSavedEdit ? 'Saved' : 'Saves as you type'}
         multiline
         value={text}
         onChangeText={setText}
