@@ -1,10 +1,13 @@
 import './setUpPropertyTests';
 
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+// A query can settle between two steps of a test.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 jest.mock(
   'react-native-safe-area-context',
