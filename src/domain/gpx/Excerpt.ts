@@ -1,3 +1,7 @@
+export function getLineNumber(text: string, index: number): number {
+  return text.slice(0, index).split('\n').length;
+}
+
 /** Text that is put together from parts of a source text and remembers where each came from. */
 export class Excerpt {
   private readonly parts: string[] = [];
@@ -27,6 +31,6 @@ export class Excerpt {
     while (partIndex < this.parts.length - 1 && offset >= this.parts[partIndex].length) {
       offset -= this.parts[partIndex++].length;
     }
-    return this.source.slice(0, this.sourceIndexes[partIndex] + offset).split('\n').length;
+    return getLineNumber(this.source, this.sourceIndexes[partIndex] + offset);
   }
 }

@@ -46,3 +46,7 @@ export class NoTrackPointsError extends GpxFileError {
     super('No track points found', reason);
   }
 }
+
+export function createDamageError(lineNumber: number, detail: string): NoTrackPointsError {
+  return new NoTrackPointsError(`The file is damaged on line ${lineNumber}: ${detail}.`);
+}

@@ -111,7 +111,7 @@ describe('refusals', () => {
     ['1 point without a valid latitude', createTrack('<trkpt lat="91" lon="0"/>')],
     ['defines XML entities', `<!DOCTYPE gpx [<!ENTITY a "b">]>${createTrack(POINT)}`],
     ['nested too deeply', createTrack(POINT, '<a>'.repeat(500_000) + '</a>'.repeat(500_000))],
-    ['damaged after line 1', createTrack(POINT.replace('600', '<!600') + POINT)],
+    ['a tag is not valid', createTrack(POINT.replace('600', '<!600') + POINT)],
     ['a tag is not closed', createTrack(POINT.replace('</trkpt>', '') + POINT)],
     ['a tag is not closed', createTrack(POINT.replace('<ele>', '<extensions><ele>') + POINT)],
   ])('names the cause: %s', async (cause, xml) => {

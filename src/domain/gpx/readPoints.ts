@@ -1,6 +1,6 @@
 import { isValidCoordinate } from '../geodesy';
 import { MAX_WAYPOINT_NAME_LENGTH } from '../validation';
-import { type GpxPoint, type GpxWaypoint, NoTrackPointsError } from './GpxDocument';
+import type { GpxPoint, GpxWaypoint } from './GpxDocument';
 import { type PointRun, RUN_TAG } from './splitGpx';
 import { parseDecimal, parseTime, parseUtcOffsetMin, toName } from './values';
 import { parseWaypointCategory } from './vocabulary';
@@ -46,7 +46,7 @@ function readWaypoint({ lat, lon, ele, t }: GpxPoint, children: XmlNode[]): GpxW
   };
 }
 
-export function readPoints({ tagName, excerpt, pointCount }: PointRun): RunContent {
+export function readPoints({ tagName, excerpt }: PointRun): RunContent {
   const isWaypoint = tagName === 'wpt';
   const [nodes] = findElements(parseXml(excerpt, isWaypoint ? undefined : compactPoints), RUN_TAG);
   const content: RunContent = {
@@ -84,10 +84,6 @@ export function readPoints({ tagName, excerpt, pointCount }: PointRun): RunConte
 
     if (isWaypoint) content.waypoints.push(readWaypoint(point, children));
     else content.points.push(point);
-  }
-  // The validator accepts a stray `<!`, after which the parser nests the next points wrongly.
-  if (content.points.length + content.waypoints.length + content.invalidPointCount < pointCount) {
-    throw new NoTrackPointsError(`The file is damaged after line ${excerpt.getSourceLine(1, 1)}.`);
   }
   return content;
 }

@@ -1,4 +1,5 @@
-import { Excerpt } from './Excerpt';
+import { Excerpt, getLineNumber } from './Excerpt';
+import { createDamageError } from './GpxDocument';
 
 const MAX_POINTS_PER_RUN = 100;
 
@@ -22,6 +23,11 @@ interface Tag {
   isEnd: boolean;
 }
 
+// What can follow a `<`: a tag of interest, the opener of opaque text, or a `!` that opens nothing.
+const TAG_SOURCE = /(\/?)(?:[\w.-]+:)?(trkpt|rtept|wpt|extensions)(?:[\s/][^>]*)?>/.source;
+const OPENER_SOURCE = /!--|!\[CDATA\[|\?/.source;
+const STRAY_SOURCE = /!(?!DOCTYPE|ELEMENT|ATTLIST)/.source;
+
 const TERMINATOR_BY_OPENER: Record<string, string> = {
   '<!--': '-->',
   '<![CDATA[': ']]>',
@@ -30,11 +36,13 @@ const TERMINATOR_BY_OPENER: Record<string, string> = {
 
 /** Yields the tags of points and extensions, outside comments, CDATA and processing instructions. */
 function* findTags(xml: string): Generator<Tag> {
-  const pattern =
-    /<(?:(\/?)(?:[\w.-]+:)?(trkpt|rtept|wpt|extensions)(?:[\s/][^>]*)?>|!--|!\[CDATA\[|\?)/g;
+  const pattern = new RegExp(`<(?:${TAG_SOURCE}|${OPENER_SOURCE}|${STRAY_SOURCE})`, 'g');
   for (let match = pattern.exec(xml); match !== null; match = pattern.exec(xml)) {
     const endIndex = pattern.lastIndex;
-    if (match[2] === undefined) {
+    if (match[0] === '<!') {
+      // The validator accepts this, and the parser would then lose the points that follow.
+      throw createDamageError(getLineNumber(xml, match.index), 'a tag is not valid');
+    } else if (match[2] === undefined) {
       const terminatorIndex = xml.indexOf(TERMINATOR_BY_OPENER[match[0]], endIndex);
       if (terminatorIndex === -1) return;
       pattern.lastIndex = terminatorIndex;
@@ -58,7 +66,7 @@ function isRunComplete(xml: string, last: Tag, next: Tag, pointCount: number): b
 /**
  * Cuts runs of sibling points out of `xml` and yields each as a small document. Returns the
  * remaining document, in which `<retrace-run index="n"/>` stands for run n. Extensions are left
- * out. Nothing is validated here: a fault in `xml` stays in one of the documents.
+ * out. A fault in `xml` stays in one of the documents, for the validator to find.
  */
 export function* splitGpx(xml: string): Generator<PointRun, Excerpt> {
   const remainder = new Excerpt(xml);

@@ -1,7 +1,7 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import type { Excerpt } from './Excerpt';
-import { NoTrackPointsError } from './GpxDocument';
+import { createDamageError, NoTrackPointsError } from './GpxDocument';
 import { RUN_TAG } from './splitGpx';
 
 /** A node as the parser gives it in document order: `{ name: children }` or `{ '#text': text }`. */
@@ -36,8 +36,7 @@ function assertWellFormed(excerpt: Excerpt): void {
   const detail = UNCLOSED_TAG_PATTERN.test(msg)
     ? 'a tag is not closed'
     : msg.replace(/\.$/, '').slice(0, MAX_DETAIL_LENGTH);
-  const sourceLine = excerpt.getSourceLine(line, col ?? 1);
-  throw new NoTrackPointsError(`The file is damaged on line ${sourceLine}: ${detail}.`);
+  throw createDamageError(excerpt.getSourceLine(line, col ?? 1), detail);
 }
 
 /**

@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { createInputFile } from '../../../dev/fakes/createFakeFiles';
 import { createMemoryApp } from '../../../dev/fakes/createMemoryApp';
 import { seedRoute } from '../../../dev/simulation/seedLibrary';
-import { loadPhoneDecoder } from '../../../dev/testing/loadPhoneDecoder';
 import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { createBackupText } from '../../../dev/testing/transferHelpers';
 
@@ -22,8 +21,6 @@ async function restoreThroughSettings(text: string): Promise<void> {
   await pressControl('Settings', 'tab');
   await pressControl('Restore from backup');
 }
-
-beforeAll(loadPhoneDecoder);
 
 describe('BackupCard', () => {
   it('shares a dated backup file', async () => {
