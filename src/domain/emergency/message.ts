@@ -28,10 +28,10 @@ export function formatCoordinates({ lat, lon }: Coordinate): string {
   return `${formatDegrees(lat)}, ${formatDegrees(lon)}`;
 }
 
-/** Formats "(+/-5 m)", or an empty string when the accuracy is unknown. */
-export function formatAccuracy({ accuracyM }: Fix, units: Units): string {
-  if (accuracyM === null) return '';
-  return `(+/-${joinMeasure(formatLength(Math.max(1, accuracyM), units))})`;
+/** Formats "47.42113, 10.98530 (+/-5 m)". */
+function formatPosition(fix: Fix, units: Units): string {
+  if (fix.accuracyM === null) return formatCoordinates(fix);
+  return `${formatCoordinates(fix)} (+/-${joinMeasure(formatLength(fix.accuracyM, units))})`;
 }
 
 function formatMapLink({ lat, lon }: Coordinate): string {
@@ -62,8 +62,7 @@ function getLocationLines({ location: { status, fix }, time, units }: AlertConte
   if (fix === null) return ['My location is not available.'];
   const heading =
     status === 'current' ? 'My position:' : `Last known position, ${formatFixAge(fix, time.t)}:`;
-  const position = `${formatCoordinates(fix)} ${formatAccuracy(fix, units)}`.trimEnd();
-  return [heading, position, formatMapLink(fix)];
+  return [heading, formatPosition(fix, units), formatMapLink(fix)];
 }
 
 /** Builds the SMS text. Everything except `template` and `placeName` is GSM-7. */

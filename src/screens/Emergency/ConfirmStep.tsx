@@ -50,7 +50,7 @@ export function ConfirmStep({ flow, onCancel }: ConfirmStepProps): ReactElement 
       <LocationStatus location={location} />
       <TextField
         label="Place name (optional)"
-        placeholder="For example, below the north ridge"
+        placeholder="For example, north ridge"
         value={flow.placeName}
         onChangeText={flow.setPlaceName}
         maxLength={MAX_PLACE_NAME_LENGTH}

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { type AlertLocation, formatFixAge } from '../../domain/emergency/location';
-import { formatAccuracy, formatCoordinates } from '../../domain/emergency/message';
+import { formatCoordinates } from '../../domain/emergency/message';
+import { formatLength } from '../../domain/format';
 import { useUnits } from '../../hooks/useSettings';
 
 /** The coordinates of an alert, large enough to read out. */
@@ -17,13 +18,15 @@ export function PositionSummary({ location }: { location: AlertLocation }): Reac
 
   const heading =
     status === 'current' ? 'Your position' : `Last known position, ${formatFixAge(fix, now)}`;
+  const accuracy = formatLength(fix.accuracyM, units);
   return (
     <View>
       <AppText variant="figure" selectable>
         {formatCoordinates(fix)}
       </AppText>
       <AppText variant="label" color="muted">
-        {heading} {formatAccuracy(fix, units)}
+        {heading}
+        {fix.accuracyM !== null && ` · ±${accuracy.value}\u00A0${accuracy.unit}`}
       </AppText>
     </View>
   );
