@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createMemoryApp, type MemoryApp } from '../../../dev/fakes/createMemoryApp';
 import { createAppWithContact } from '../../../dev/testing/emergencyFixtures';
+import { openTab } from '../../../dev/testing/openTab';
 import { pressControl, renderApp, typeText } from '../../../dev/testing/renderApp';
 
 async function openContactScreen(app: MemoryApp) {
   await renderApp(app);
-  await pressControl('Settings', 'tab');
+  await openTab('Settings');
   await pressControl(/^Emergency contact/);
   await screen.findByLabelText('Phone number');
   return app;

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMemoryApp, type MemoryApp } from '../../../dev/fakes/createMemoryApp';
+import { openTab } from '../../../dev/testing/openTab';
 import { pressControl, renderApp, typeText } from '../../../dev/testing/renderApp';
 import type { Settings } from '../../domain/model';
 
@@ -8,7 +9,7 @@ let app: MemoryApp;
 beforeEach(async () => {
   app = await createMemoryApp();
   await renderApp(app);
-  await pressControl('Settings', 'tab');
+  await openTab('Settings');
 });
 
 async function expectSettings(expected: Partial<Settings>) {
