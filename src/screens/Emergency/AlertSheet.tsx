@@ -5,7 +5,6 @@ import { Sheet } from '../../components/Sheet';
 import { useAlertActions } from '../../hooks/useEmergencyAlert';
 import type { StoredContact } from '../../hooks/useEmergencyContact';
 import type { LocationSearch } from '../../services/emergency/LocationSearch';
-import { useContactForm } from '../EmergencyContact/useContactForm';
 import { ConfirmStep } from './ConfirmStep';
 import { ResultStep } from './ResultStep';
 import { SetupStep } from './SetupStep';
@@ -19,19 +18,26 @@ interface AlertSheetProps {
 export function AlertSheet({ search, contact }: AlertSheetProps): ReactElement {
   const { closeAlert } = useAlertActions();
   const flow = useAlertFlow(search, contact);
-  const form = useContactForm(contact);
+  const [hasTypedContact, setHasTypedContact] = useState(false);
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
 
   const { step } = flow;
   const hasResult = step === 'opened' || step === 'unavailable';
-  const hasUnsavedContact = form.isChanged && (step === 'setup' || flow.saveError !== null);
+  const hasUnsavedContact = hasTypedContact && (step === 'setup' || flow.saveError !== null);
   const hasUnsavedInput = !hasResult && (hasUnsavedContact || flow.placeName !== '');
   const cancelAlert = hasUnsavedInput ? () => setIsConfirmingCancel(true) : closeAlert;
 
   function renderStep(): ReactElement {
     if (hasResult) return <ResultStep flow={flow} onClose={closeAlert} />;
     if (step !== 'setup') return <ConfirmStep flow={flow} onCancel={cancelAlert} />;
-    return <SetupStep flow={flow} contact={contact} form={form} onCancel={cancelAlert} />;
+    return (
+      <SetupStep
+        flow={flow}
+        contact={contact}
+        onInputChange={setHasTypedContact}
+        onCancel={cancelAlert}
+      />
+    );
   }
 
   return (

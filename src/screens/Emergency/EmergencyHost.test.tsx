@@ -59,6 +59,14 @@ describe('without a contact', () => {
     expect(screen.getByText(/^Start with the country code/)).toBeOnTheScreen();
   });
 
+  it('asks before it discards a typed number', async () => {
+    await typeText('Phone number', '+44 7700');
+
+    await pressControl('Cancel');
+
+    expect(screen.getByText('Cancel this alert?')).toBeOnTheScreen();
+  });
+
   it('can open the composer without a recipient', async () => {
     await pressControl('Choose in messages app');
     await pressControl('Open SMS');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -6,7 +6,7 @@ import { MessageBubble } from '../../components/MessagePreview';
 import type { StoredContact } from '../../hooks/useEmergencyContact';
 import { SPACING } from '../../theme/tokens';
 import { ContactFields } from '../EmergencyContact/ContactFields';
-import type { ContactForm } from '../EmergencyContact/useContactForm';
+import { useContactForm } from '../EmergencyContact/useContactForm';
 import { LocationStatus } from './LocationStatus';
 import { PositionSummary } from './PositionSummary';
 import { StepHeader } from './StepHeader';
@@ -15,12 +15,21 @@ import type { AlertFlow } from './useAlertFlow';
 interface SetupStepProps {
   flow: AlertFlow;
   contact: StoredContact;
-  form: ContactForm;
+  onInputChange: (hasInput: boolean) => void;
   onCancel: () => void;
 }
 
 /** Asks for the contact when SOS has no number. */
-export function SetupStep({ flow, contact, form, onCancel }: SetupStepProps): ReactElement {
+export function SetupStep({
+  flow,
+  contact,
+  onInputChange,
+  onCancel,
+}: SetupStepProps): ReactElement {
+  // The form state is inside the sheet, because late props would drop fast keystrokes.
+  const form = useContactForm(contact);
+  useEffect(() => onInputChange(form.isChanged), [form.isChanged, onInputChange]);
+
   return (
     <>
       <StepHeader title="Emergency contact" subtitle="Who should get your alert?" />
