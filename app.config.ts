@@ -99,7 +99,10 @@ const plugins: ExpoConfig['plugins'] = [
     { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
   ],
   ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+  // The generated scheme would also be added to the GPX intent filter.
+  ['expo-dev-client', { addGeneratedScheme: false }],
   resolvePath('plugins/withAndroidBackupRules.js'),
+  resolvePath('plugins/withoutBackgroundFetch.js'),
   [
     'expo-splash-screen',
     {

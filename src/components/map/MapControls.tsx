@@ -45,8 +45,9 @@ interface RecenterButtonProps {
 }
 
 export function RecenterButton({ isCentered, onPress }: RecenterButtonProps): ReactElement {
+  const styles = useStyles();
   const icon = isCentered ? 'crosshairs-gps' : 'crosshairs';
-  return <IconButton label="Recenter map" icon={icon} onPress={onPress} />;
+  return <IconButton label="Recenter map" icon={icon} onPress={onPress} style={styles.recenter} />;
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
@@ -65,6 +66,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     opacity: 0.85,
   },
   scaleLine: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.muted },
+  recenter: { backgroundColor: colors.raised },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -75,9 +75,9 @@ interface ArrowSymbolProps {
 export function ArrowSymbol({ bearingDeg, color }: ArrowSymbolProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg width={20} height={20} viewBox="-10 -10 20 20" aria-hidden>
+    <Svg width={24} height={24} viewBox="-12 -12 24 24" aria-hidden>
       <Path
-        d="M0 -7L6.5 6L0 3L-6.5 6Z"
+        d="M0 -8.5L7.5 6.5L0 4L-7.5 6.5Z"
         transform={`rotate(${bearingDeg})`}
         fill={colors[color]}
         stroke={colors.card}

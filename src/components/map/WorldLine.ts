@@ -12,7 +12,7 @@ import {
 
 const MAX_LINE_POINT_COUNT = 512;
 /** In screen points. */
-const SIMPLIFY_TOLERANCE = 0.6;
+const SIMPLIFY_TOLERANCE = 0.3;
 
 /** A short, connected part of a route or trail: the unit of culling and of simplification. */
 export class WorldLine {

@@ -11,7 +11,7 @@ import type { MapRendererProps } from '../MapRenderer';
 import type { MapScene } from '../useMapScene';
 import type { WorldLine } from '../WorldLine';
 import { projectToScreen, useAnimatedCamera } from './animatedCamera';
-import { createGridPath, createLinePath, getLineBox } from './paths';
+import { createGridPath, createSvgPath, getLineBox } from './paths';
 
 interface CasedLineProps {
   lines: readonly WorldLine[];
@@ -21,7 +21,7 @@ interface CasedLineProps {
 
 function CasedLine({ lines, region, lineStyle }: CasedLineProps): ReactElement | null {
   const { colors } = useTheme();
-  const path = useMemo(() => createLinePath(lines, region), [lines, region]);
+  const path = useMemo(() => createSvgPath(lines, region), [lines, region]);
   if (path === '') return null;
   const { color, width, casingWidth, dashPattern } = lineStyle;
   const shape = { d: path, fill: 'none', strokeLinejoin: 'round' } as const;

@@ -46,7 +46,7 @@ function formatPoint({ x, y }: ScreenPoint): string {
 }
 
 /** Returns SVG path data for the legs of `lines` that can be seen in `region`. */
-export function createLinePath(lines: readonly WorldLine[], region: Region): string {
+export function createSvgPath(lines: readonly WorldLine[], region: Region): string {
   const commands: string[] = [];
   for (const line of lines) {
     const project = createLineProjection(line, region);
