@@ -25,7 +25,7 @@ async function pickFiles(app: MemoryApp, ...files: InputFile[]): Promise<void> {
 }
 
 function listTracks({ services }: MemoryApp): Promise<TrackSummary[]> {
-  return services.tracks.listTracks({ offset: 0, limit: 10 });
+  return waitFor(() => services.tracks.listTracks({ offset: 0, limit: 10 }));
 }
 
 async function renderAppWithLoop(): Promise<MemoryApp> {
