@@ -4,6 +4,9 @@ import { createLinePath } from '../simulation/paths';
 import { seedSession, seedTrack } from '../simulation/seedLibrary';
 import { simulateFixes, toTrackPoints } from '../simulation/simulateFixes';
 
+/** Points this far apart are not smoothed, so a session measures exactly `distanceM`. */
+const SAMPLE_INTERVAL_S = 5;
+
 /** A session along a straight line at a constant speed. By default, 1.2 km in 5 minutes. */
 export interface LineSession extends Partial<
   Pick<Session, 'activityType' | 'utcOffsetMin' | 'isEligibleForBest'>
@@ -22,8 +25,9 @@ export function createLinePoints({
   climbM = 0,
 }: LineSession = {}): TrackPoint[] {
   const getEleM = (coveredM: number) => 600 + (climbM * coveredM) / distanceM;
+  const fixes = simulateFixes({ path: createLinePath(distanceM), speedMps, startMs, getEleM });
   return toTrackPoints(
-    simulateFixes({ path: createLinePath(distanceM), speedMps, startMs, getEleM }),
+    fixes.filter((_, index) => index % SAMPLE_INTERVAL_S === 0 || index === fixes.length - 1),
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { ACTIVITY_APPEARANCE } from '../../components/appearance';
 import { AppText } from '../../components/AppText';
@@ -18,7 +18,14 @@ interface ActivityFilterProps {
 export function ActivityFilter({ types, value, onChange }: ActivityFilterProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label="Activity" style={styles.row}>
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Activity"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
       {[null, ...types].map((type) => {
         const label = type === null ? 'All' : ACTIVITY_APPEARANCE[type].label;
         const isSelected = type === value;
@@ -39,13 +46,15 @@ export function ActivityFilter({ types, value, onChange }: ActivityFilterProps):
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -SPACING.xs },
-  target: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
+  // The chips scroll through the screen's margins.
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
+  row: { gap: 6, paddingHorizontal: SPACING.lg },
+  target: { minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget, justifyContent: 'center' },
   chip: {
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,

@@ -11,7 +11,7 @@ import { ActivityFilter } from './ActivityFilter';
 import { RecordsCard } from './RecordsCard';
 import { TotalsCard } from './TotalsCard';
 
-const BAR_COUNTS = { week: 12, month: 12, year: 6 };
+const BAR_COUNTS = { week: 12, month: 12, year: 5 };
 type ChartUnit = keyof typeof BAR_COUNTS;
 
 const UNIT_OPTIONS: { value: ChartUnit; label: string }[] = [

@@ -79,7 +79,6 @@ export function TotalsChart({
               onPress={() => onSelect(index)}
               style={styles.column}
             >
-              {isSelected && <View style={styles.selectionLine} />}
               {(value > 0 || isSelected) && (
                 <View style={[styles.bar, { height }, isSelected && styles.selectedBar]} />
               )}
@@ -115,7 +114,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   plot: { flex: 1, flexDirection: 'row' },
   gridLines: { position: 'absolute', inset: 0, justifyContent: 'space-between' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  selectionLine: { flex: 1, width: 1, backgroundColor: colors.primary },
   bar: {
     width: '70%',
     borderTopLeftRadius: 5,

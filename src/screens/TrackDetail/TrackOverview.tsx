@@ -65,7 +65,7 @@ export function TrackOverview({ track, route, sessions }: TrackOverviewProps): R
           style={styles.navigateButton}
         />
       </View>
-      {track.bestSessionId === null ? (
+      {sessions.length === 0 ? (
         route && <RouteElevationCard route={route} />
       ) : (
         <BestTimeCard

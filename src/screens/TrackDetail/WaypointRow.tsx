@@ -31,13 +31,14 @@ export function WaypointRow({ waypoint, onPress }: WaypointRowProps): ReactEleme
 
   const details = [label];
   if (waypoint.ele !== null) details.push(joinMeasure(formatLength(waypoint.ele, units)));
-  if (waypoint.note !== '') details.push(shortenNote(waypoint.note));
+  const lines = [details.join(' · ')];
+  if (waypoint.note !== '') lines.push(shortenNote(waypoint.note));
 
   return (
     <ListRow
       label={[waypoint.name, ...details].join(', ')}
       title={waypoint.name}
-      subtitle={details.join(' · ')}
+      subtitle={lines.join('\n')}
       leading={
         <View style={styles.icon}>
           <Icon name={icon} color={color} />

@@ -36,6 +36,8 @@ interface TrackListProps {
 export function TrackList({ query }: TrackListProps): ReactElement {
   const listRef = useRef<FlashListRef<TrackSummary>>(null);
   useScrollToTop(listRef);
+  // Paging during a fetch would cancel the refetch that follows a write.
+  const canFetchNextPage = query.hasNextPage && !query.isFetching;
   return (
     <FlashList
       ref={listRef}
@@ -44,8 +46,7 @@ export function TrackList({ query }: TrackListProps): ReactElement {
       renderItem={renderTrack}
       ListHeaderComponent={ListHeader}
       ListFooterComponent={query.isError ? <QueryFallback query={query} /> : null}
-      // Without `cancelRefetch: false`, paging would cancel the refetch that follows a write.
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={canFetchNextPage ? () => query.fetchNextPage() : undefined}
       onEndReachedThreshold={END_REACHED_THRESHOLD}
       // Keeping the position would scroll a newly saved track out of view.
       maintainVisibleContentPosition={{ disabled: true }}

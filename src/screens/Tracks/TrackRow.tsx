@@ -18,6 +18,7 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/useTheme';
 
 const THUMBNAIL_SIZE = 76;
+const NO_BREAK_SPACE = '\u00A0';
 
 function describeSessionCount({ sessionCount, source }: TrackSummary): string {
   if (sessionCount > 0) return formatCount(sessionCount, 'session');
@@ -67,7 +68,7 @@ export const TrackRow = memo(function TrackRow({ track }: { track: TrackSummary 
         <View style={styles.detailRow}>
           <Icon name={activity.icon} size={15} color="muted" />
           <AppText variant="label" color="muted" style={styles.fill}>
-            {details.join(' · ')}
+            {details.map((detail) => detail.replace(' ', NO_BREAK_SPACE)).join(' · ')}
           </AppText>
         </View>
         <View style={styles.badgeRow}>
