@@ -35,7 +35,7 @@ function addSpring() {
 async function openTrack(name = 'Canal') {
   await renderApp(app);
   await pressControl(new RegExp(`^${name},`));
-  await screen.findByRole('button', { name: 'Race this track' });
+  await screen.findByText('Touch and hold the map to add one.');
 }
 
 async function chooseAction(label: string) {
@@ -80,10 +80,11 @@ describe('sessions', () => {
     expect(screen.getByRole('button', { name: /Sat 2 Jan/ })).toHaveTextContent(/Not counted/);
   });
 
-  it('invites a first time on a track without sessions', async () => {
+  it('shows the elevation profile of a track without sessions', async () => {
     await seedRoute(app.services, 'Pass', ROUTE);
     await openTrack('Pass');
 
+    expect(await screen.findByText('Highest point')).toBeOnTheScreen();
     expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
   });
 

@@ -27,6 +27,12 @@ function getStartMs(ageDays: number): number {
   return MEMORY_APP_START_MS - ageDays * DAY_MS;
 }
 
+/** The week card is the last part of the list to load. */
+async function openTrackList() {
+  await renderApp(app);
+  await screen.findByLabelText(/^Active on/);
+}
+
 function findRow(name: string | RegExp) {
   return screen.findByRole('button', { name });
 }
@@ -47,7 +53,7 @@ describe('the track list', () => {
 
   it('shows the type, distance, session count, best time and last date', async () => {
     await seedImprovedTrack(20);
-    await renderApp(app);
+    await openTrackList();
 
     expect(
       await findRow('Canal, Run, 1.20 km, 2 sessions, best time 4:00, 21 Dec'),
@@ -56,14 +62,14 @@ describe('the track list', () => {
 
   it('marks a best time of the last seven days as new', async () => {
     await seedImprovedTrack(6);
-    await renderApp(app);
+    await openTrackList();
 
     expect(await screen.findByText('New best')).toBeOnTheScreen();
   });
 
   it('shows no time for an imported route', async () => {
     await seedRoute(app.services, 'Pass', createLinePoints());
-    await renderApp(app);
+    await openTrackList();
 
     expect(await findRow('Pass, Hike, 1.20 km, imported, no time yet, Today')).toBeOnTheScreen();
   });
@@ -73,7 +79,7 @@ describe('the track list', () => {
       const session = { startMs: getStartMs(ageDays), distanceM: 100 };
       await seedLineTrack(app.services, `Track ${ageDays}`, session);
     }
-    await renderApp(app);
+    await openTrackList();
 
     expect(await findRow(/^Track 11,/)).toBeOnTheScreen();
   });
@@ -87,14 +93,14 @@ describe('the week card', () => {
   });
 
   it('sums the sessions since Monday', async () => {
-    await renderApp(app);
+    await openTrackList();
 
     expect(await screen.findByLabelText('Distance 2.40 km')).toBeOnTheScreen();
     expect(screen.getByLabelText('Moving 0:10 h')).toBeOnTheScreen();
   });
 
   it('starts from zero when the app resumes in a new week', async () => {
-    await renderApp(app);
+    await openTrackList();
     await screen.findByLabelText('Distance 2.40 km');
 
     app.adapters.clock.advance(2 * DAY_MS);
