@@ -13,3 +13,14 @@ test('keeps a typed weight and the units across a relaunch', async ({ preview })
 
   await expect(weightField).toHaveValue('177.5');
 });
+
+test('toggles a switch once for a tap on its thumb', async ({ preview }) => {
+  await preview.open({ library: 'empty' });
+  await preview.press('Settings', 'tab');
+  const row = preview.getControl('Auto-pause', 'switch');
+  const { width, height } = (await row.boundingBox())!;
+
+  await row.click({ position: { x: width - 10, y: height / 2 } });
+
+  await expect(row).not.toBeChecked();
+});

@@ -21,10 +21,6 @@ async function enterWeight(text: string) {
   await act(async () => fireEvent(screen.getByLabelText('Body weight'), 'blur'));
 }
 
-async function turnOffSwitch(name: string) {
-  await act(async () => fireEvent(screen.getByRole('switch', { name }), 'valueChange', false));
-}
-
 describe('weight', () => {
   it('is saved with a decimal comma when the field loses focus', async () => {
     await enterWeight('72,5');
@@ -91,13 +87,13 @@ describe('GPS interval', () => {
 
 describe('switches and choices', () => {
   it('turns auto-pause off', async () => {
-    await turnOffSwitch('Auto-pause');
+    await pressControl('Auto-pause', 'switch');
 
     await expectSettings({ autoPause: false, voiceCues: true });
   });
 
   it('turns voice cues off', async () => {
-    await turnOffSwitch('Voice cues');
+    await pressControl('Voice cues', 'switch');
 
     await expectSettings({ autoPause: true, voiceCues: false });
   });
