@@ -18,6 +18,8 @@ export const MAX_ZOOM = 18;
 const MIN_FIT_SPAN_M = 150;
 /** Room for the markers on the edge of a fitted route, in screen points. */
 const FIT_PADDING = 36;
+/** On a small map, the route keeps this fraction of the size and the padding shrinks. */
+const MIN_FIT_FRACTION = 0.6;
 const MIN_FIT_SIZE = 48;
 const FOLLOW_SPAN_M = 1000;
 const FOLLOW_ZOOM_STEP = 0.25;
@@ -72,7 +74,8 @@ export function getFitCamera(bounds: WorldBounds, { width, height, insets }: Vie
   const center = getCenter(bounds);
   const minSpan = MIN_FIT_SPAN_M / getMetersPerWorldUnit(center.y);
   const getFittingWorldSize = (size: number, span: number): number =>
-    Math.max(size - 2 * FIT_PADDING, MIN_FIT_SIZE) / Math.max(span, minSpan);
+    Math.max(size - 2 * FIT_PADDING, size * MIN_FIT_FRACTION, MIN_FIT_SIZE) /
+    Math.max(span, minSpan);
   const worldSize = Math.min(
     getFittingWorldSize(width, bounds.maxX - bounds.minX),
     getFittingWorldSize(height - insets.top - insets.bottom, bounds.maxY - bounds.minY),
