@@ -5,10 +5,19 @@ import type { Fix } from '../../src/domain/model';
 import { deliverFixes, type MemoryApp } from '../fakes/createMemoryApp';
 import { FakeMapView } from '../fakes/FakeMapView';
 
+const TRANSITION_STEP_MS = 40;
+
+/** Waits for the two chained timers after which the tab view sets its state. */
+export async function waitForTabTransition() {
+  const waitForStep = () => new Promise((resolve) => setTimeout(resolve, TRANSITION_STEP_MS));
+  await act(() => waitForStep().then(waitForStep));
+}
+
 /** Renders the whole app and waits for its first screen. */
 export async function renderApp({ services }: MemoryApp) {
   render(<App services={services} MapView={FakeMapView} />);
   await screen.findAllByRole('button', { name: /SOS/ });
+  await waitForTabTransition();
 }
 
 /** Waits for an enabled control and presses it. Of several matches, the last is the topmost. */

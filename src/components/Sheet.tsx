@@ -30,6 +30,8 @@ interface SheetProps {
   onClose: () => void;
   /** Asks before closing, and turns off the swipe. */
   hasUnsavedInput?: boolean;
+  /** Keeps the sheet open on a tap outside, where a stray tap would be costly. */
+  ignoresBackdropPress?: boolean;
   children: ReactNode;
 }
 
@@ -38,6 +40,7 @@ export function Sheet({
   title,
   onClose,
   hasUnsavedInput = false,
+  ignoresBackdropPress = false,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
@@ -45,6 +48,9 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const [isConfirming, setIsConfirming] = useState(false);
+  // The second tap of a double tap lands on the backdrop of the sheet that the first one opens.
+  const [hasOpened, setHasOpened] = useState(false);
+  const closesOnBackdropPress = hasOpened && !hasUnsavedInput && !ignoresBackdropPress;
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -73,12 +79,12 @@ export function Sheet({
         opacity={1}
         accessibilityLabel="Close"
         // An index snaps to the open position, which keeps the sheet while `onPress` still fires.
-        pressBehavior={hasUnsavedInput ? 0 : 'close'}
+        pressBehavior={closesOnBackdropPress ? 'close' : 0}
         onPress={() => setIsConfirming(hasUnsavedInput)}
         style={[props.style, styles.backdrop]}
       />
     ),
-    [hasUnsavedInput, styles],
+    [closesOnBackdropPress, hasUnsavedInput, styles],
   );
 
   return (
@@ -93,6 +99,7 @@ export function Sheet({
         backdropComponent={renderBackdrop}
         backgroundStyle={styles.background}
         handleIndicatorStyle={styles.handle}
+        onChange={() => setHasOpened(true)}
         // The modal also reports a dismissal after the closing animation that follows an unmount.
         onDismiss={() => isMountedRef.current && onClose()}
       >

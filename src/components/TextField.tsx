@@ -23,14 +23,19 @@ export function TextField({
   error,
   hint,
   suffix,
+  value,
+  onChangeText,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const isInSheet = use(IsInSheetContext);
+  // A sheet renders through a portal, so `value` arrives late and would overwrite fast typing.
+  const [typedText, setTypedText] = useState<string | null>(null);
   // A sheet moves above the keyboard only for its own input component.
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = isInSheet ? BottomSheetTextInput : TextInput;
   return (
     <View style={styles.field}>
       <AppText variant="labelStrong" color="muted">
@@ -43,9 +48,15 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.muted}
           selectionColor={colors.primary}
+          value={typedText ?? value}
+          onChangeText={(text) => {
+            if (isInSheet) setTypedText(text);
+            onChangeText?.(text);
+          }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);
+            setTypedText(null);
             onBlur?.();
           }}
           style={[styles.input, inputProps.multiline && styles.multiline]}

@@ -9,7 +9,8 @@ export function createQueryClient(): QueryClient {
     mutationCache: new MutationCache({ onSettled: () => void queryClient.invalidateQueries() }),
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // A pending mutation without an observer is polled at this interval, so 0 would spin.
+      mutations: { networkMode: 'always', gcTime: 200 },
     },
   });
   return queryClient;

@@ -33,11 +33,11 @@ export function RootNavigator({ isDatabaseAvailable }: RootNavigatorProps): Reac
           <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
           <Stack.Screen name="SessionTrim" component={SessionTrimScreen} options={SLIDE_UP} />
           <Stack.Screen name="Import" component={ImportScreen} options={SLIDE_UP} />
+          <Stack.Screen name="EmergencyContact" component={EmergencyContactScreen} />
         </>
       ) : (
         <Stack.Screen name="DatabaseError" component={DatabaseErrorScreen} />
       )}
-      <Stack.Screen name="EmergencyContact" component={EmergencyContactScreen} />
     </Stack.Navigator>
   );
 }

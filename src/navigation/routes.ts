@@ -16,8 +16,7 @@ export type RootStackParamList = {
   SessionDetail: { sessionId: string };
   SessionTrim: { sessionId: string };
   Import: undefined;
-  /** `continuesAlert` is set when SOS opened the screen because there is no contact. */
-  EmergencyContact: { continuesAlert: boolean } | undefined;
+  EmergencyContact: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -42,7 +42,7 @@ export function AlertSheet({ search, contact }: AlertSheetProps): ReactElement {
 
   return (
     <>
-      <Sheet hasUnsavedInput={hasUnsavedInput} onClose={closeAlert}>
+      <Sheet ignoresBackdropPress hasUnsavedInput={hasUnsavedInput} onClose={closeAlert}>
         {renderStep()}
       </Sheet>
       {isConfirmingCancel && !hasResult && (

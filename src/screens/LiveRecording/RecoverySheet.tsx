@@ -21,7 +21,7 @@ export function RecoverySheet({
   onSave,
 }: RecoverySheetProps): ReactElement {
   return (
-    <Sheet title="Your activity is safe" onClose={onContinue}>
+    <Sheet ignoresBackdropPress title="Your activity is safe" onClose={onContinue}>
       <AppText color="muted">
         Retrace was closed while recording. Pick up where you left off, or save what you have.
       </AppText>
