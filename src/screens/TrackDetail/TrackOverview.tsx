@@ -2,16 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ACTIVITY_APPEARANCE } from '../../components/appearance';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Figure, FigureRow } from '../../components/Figure';
-import { formatDistance, formatDuration, formatLength, NO_VALUE } from '../../domain/format';
 import type { RoutePoint, Session, TrackSummary } from '../../domain/model';
-import { useUnits } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/tokens';
 import { BestTimeCard } from './BestTimeCard';
 import { RouteElevationCard } from './RouteElevationCard';
+import { TrackFigures } from './TrackFigures';
 
 /** A longer name is set in smaller type. */
 const MAX_TITLE_LENGTH = 24;
@@ -26,7 +23,6 @@ interface TrackOverviewProps {
 /** The name, statistics, main actions and chart of a track. */
 export function TrackOverview({ track, route, sessions }: TrackOverviewProps): ReactElement {
   const navigation = useNavigation();
-  const units = useUnits();
   const hasElevation = route?.some(({ ele }) => ele !== null) ?? true;
 
   function openSetup(mode: 'race' | 'navigate'): void {
@@ -38,18 +34,7 @@ export function TrackOverview({ track, route, sessions }: TrackOverviewProps): R
       <AppText variant={track.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'} role="heading">
         {track.name}
       </AppText>
-      <FigureRow>
-        <Figure
-          label={ACTIVITY_APPEARANCE[track.activityType].label}
-          measure={formatDistance(track.distanceM, units)}
-        />
-        <Figure label="Ascent" measure={formatLength(hasElevation ? track.ascentM : null, units)} />
-        <Figure
-          label="Best time"
-          measure={track.bestTimeS === null ? NO_VALUE : formatDuration(track.bestTimeS)}
-        />
-        <Figure label="Sessions" measure={String(track.sessionCount)} />
-      </FigureRow>
+      <TrackFigures track={track} hasElevation={hasElevation} />
       <View style={styles.buttons}>
         <Button
           label="Race this track"

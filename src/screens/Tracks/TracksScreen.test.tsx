@@ -7,7 +7,7 @@ import {
   type MemoryApp,
 } from '../../../dev/fakes/createMemoryApp';
 import { seedRoute } from '../../../dev/simulation/seedLibrary';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { pressControl, renderApp } from '../../../dev/testing/renderApp';
 import {
   createLinePoints,
   seedLineSession,
@@ -82,6 +82,32 @@ describe('the track list', () => {
     await openTrackList();
 
     expect(await findRow(/^Track 11,/)).toBeOnTheScreen();
+  });
+});
+
+describe('the Start button', () => {
+  beforeEach(async () => {
+    await seedLineTrack(app.services, 'Canal');
+    await openTrackList();
+  });
+
+  it('opens the recording setup', async () => {
+    await pressControl('Start');
+
+    expect(await screen.findByText('New activity')).toBeOnTheScreen();
+  });
+
+  it('is hidden during a recording', async () => {
+    await act(() =>
+      app.services.recorder.start({
+        mode: 'free',
+        activityType: 'run',
+        trackId: null,
+        isReversed: false,
+      }),
+    );
+
+    expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
   });
 });
 
