@@ -19,6 +19,7 @@ import { useTheme } from '../../theme/useTheme';
 import type { ListItem, TrackItem } from './listItems';
 
 const LEADING_SIZE = 52;
+const NO_BREAK_SPACE = '\u00a0';
 const STATUS_LABELS = { cancelled: 'Cancelled', importing: 'Importing…', waiting: 'Waiting' };
 
 export function ImportRow({ item }: { item: ListItem }): ReactElement {
@@ -77,9 +78,9 @@ function TrackContent({ item }: { item: TrackItem }): ReactElement {
     <>
       <ListRow
         title={(currentTrack ?? track).name}
-        subtitle={details.join(' · ')}
+        subtitle={details.map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
         leading={<RouteThumbnail outline={track.outline} size={LEADING_SIZE} />}
-        onPress={currentTrack ? openTrack : undefined}
+        onPress={currentTrack === null ? undefined : openTrack}
       />
       {item.mergedIntoName !== null && (
         <Note icon="check" text={`Now a session of ${item.mergedIntoName}.`} />

@@ -59,7 +59,7 @@ export class ImportQueue {
   private controller = new AbortController();
   private completion = Promise.resolve();
   private defaultActivityType: ActivityType | null = null;
-  private resolveQuestion: ((answer: ActivityAnswer | null) => void) | null = null;
+  private resolveQuestion: ((answer: ActivityAnswer) => void) | null = null;
 
   constructor(
     private readonly importer: GpxImporter,
@@ -67,7 +67,7 @@ export class ImportQueue {
     private readonly files: Files,
   ) {}
 
-  /** Opens the file picker. Resolves to null after a failure, which `store` then holds. */
+  /** Opens the file picker. Resolves to null after a failure, which `store` then holds as `error`. */
   async pickFiles(): Promise<InputFile[] | null> {
     try {
       return await this.files.pickFiles({ allowsMultiple: true });
@@ -81,13 +81,16 @@ export class ImportQueue {
   importFiles(files: readonly InputFile[]): Promise<void> {
     const { phase, fileNames } = this.store.getState();
     const newNames = files.map(({ name }) => name);
-    this.pendingFiles.push(...files);
     if (phase === 'finished') {
+      this.pendingFiles = [...files];
       this.controller = new AbortController();
       this.defaultActivityType = null;
-      this.store.setState({ ...INITIAL_STATE, fileNames: newNames });
-      this.completion = this.drainQueue();
+      this.store.setState({ ...INITIAL_STATE, phase: 'importing', fileNames: newNames });
+      this.completion = this.drainQueue().catch((error: unknown) =>
+        this.store.setState({ phase: 'finished', error }),
+      );
     } else {
+      this.pendingFiles.push(...files);
       this.store.setState({ fileNames: [...fileNames, ...newNames] });
     }
     return this.completion;
@@ -100,7 +103,6 @@ export class ImportQueue {
   /** Skips the current and the remaining files. Files that are already imported stay. */
   cancelImport(): void {
     this.controller.abort();
-    this.resolveQuestion?.(null);
   }
 
   async mergeGroup(group: RepeatGroup): Promise<void> {
@@ -149,11 +151,9 @@ export class ImportQueue {
 
   private async askActivityType({ name, points }: GpxTrack): Promise<ActivityType> {
     if (this.defaultActivityType !== null) return this.defaultActivityType;
-    const answer = await new Promise<ActivityAnswer | null>((resolve) => {
-      this.resolveQuestion = resolve;
-      if (this.controller.signal.aborted) resolve(null);
-      else this.store.setState({ question: { trackName: name, outline: createOutline(points) } });
-    });
+    const reply = new Promise<ActivityAnswer>((resolve) => (this.resolveQuestion = resolve));
+    this.store.setState({ question: { trackName: name, outline: createOutline(points) } });
+    const answer = await this.raceCancellation(reply);
     this.store.setState({ question: null });
     if (answer === null) throw new CancellationError('The activity question was cancelled.');
     if (answer.appliesToRemainingFiles) this.defaultActivityType = answer.activityType;
@@ -172,10 +172,18 @@ export class ImportQueue {
       )
       .sort((a, b) => a.startedAt - b.startedAt)
       .map(({ id }) => id);
-    try {
-      this.store.setState({ offers: await this.repeats.findGroups(trackIds) });
-    } catch (error) {
-      this.store.setState({ error });
-    }
+    this.store.setState({
+      offers: (await this.raceCancellation(this.repeats.findGroups(trackIds))) ?? [],
+    });
+  }
+
+  /** Resolves to the result of `work`, or to null as soon as the import is cancelled. */
+  private raceCancellation<Result>(work: Promise<Result>): Promise<Result | null> {
+    const { signal } = this.controller;
+    const cancellation = new Promise<null>((resolve) => {
+      if (signal.aborted) resolve(null);
+      signal.addEventListener('abort', () => resolve(null));
+    });
+    return Promise.race([cancellation, work]);
   }
 }

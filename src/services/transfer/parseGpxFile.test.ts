@@ -35,4 +35,19 @@ describe('parseGpxFile', () => {
     await expect(parseGpxFile(file)).rejects.toThrow('up to 20 MB');
     expect(file.readChunks).not.toHaveBeenCalled();
   });
+
+  it('refuses a file over 20 MB that reports no size', async () => {
+    const file = { ...createInputFile('a.gpx', ' '.repeat(MAX_GPX_SIZE_BYTES + 1)), sizeBytes: 0 };
+
+    await expect(parseGpxFile(file)).rejects.toThrow('up to 20 MB');
+  });
+
+  it('says that a missing file could not be read', async () => {
+    const file = createInputFile('a.gpx', '');
+    file.readChunks = () => {
+      throw new Error('ENOENT');
+    };
+
+    await expect(parseGpxFile(file)).rejects.toThrow('could not be read');
+  });
 });

@@ -14,20 +14,26 @@ export interface ParseOptions {
   onProgress?(fraction: number): void;
 }
 
-/** Reads a GPX file in time slices. A track without a name is named after the file. */
-export async function parseGpxFile(
-  file: InputFile,
-  { slicer = new TimeSlicer(), onProgress }: ParseOptions = {},
-): Promise<GpxDocument> {
-  if (file.sizeBytes > MAX_GPX_SIZE_BYTES) {
+function assertSizeAllowed(size: number): void {
+  if (size > MAX_GPX_SIZE_BYTES) {
     throw new GpxFileError(
       'File too large',
       'Retrace imports GPX files of up to 20 MB. Split it into shorter tracks.',
     );
   }
+}
+
+/** Reads a GPX file in time slices. A track without a name is named after the file. */
+export async function parseGpxFile(
+  file: InputFile,
+  { slicer = new TimeSlicer(), onProgress }: ParseOptions = {},
+): Promise<GpxDocument> {
+  assertSizeAllowed(file.sizeBytes);
   let xml = '';
   for await (const text of decodeFile(file)) {
     xml += text;
+    // An Android content provider need not report a size.
+    assertSizeAllowed(xml.length);
     await slicer.yieldIfDue();
   }
   const baseName = toName(file.name.replace(/\.(gpx|xml)$/i, ''), MAX_TRACK_NAME_LENGTH);
