@@ -41,19 +41,21 @@ export function findCoordinate(profile: Profile, elapsedS: number): Coordinate {
   return interpolateCoordinate(from, to, isPaused ? 0 : fraction);
 }
 
-/** Samples `getMean` over a window that slides from 0 to `length`, in steps of at most its size. */
+/** Samples `getMean` from 0 to `length`, over a window that keeps its full size at the ends. */
 function sampleWindows(
   length: number,
-  minWindowLength: number,
+  preferredWindowLength: number,
   getMean: (from: number, to: number) => number,
 ): Series {
   if (length === 0) return [];
-  const windowLength = Math.max(minWindowLength, length / MAX_SPEED_STEP_COUNT);
+  // A window is at least one step long, so that no peak falls between two of them.
+  const windowLength = clamp(preferredWindowLength, length / MAX_SPEED_STEP_COUNT, length);
   const stepCount = Math.ceil((length / windowLength) * STEPS_PER_WINDOW);
   return [
-    sampleFunction({ min: 0, max: length }, Math.min(stepCount, MAX_SPEED_STEP_COUNT), (x) =>
-      getMean(Math.max(0, x - windowLength / 2), Math.min(length, x + windowLength / 2)),
-    ),
+    sampleFunction({ min: 0, max: length }, Math.min(stepCount, MAX_SPEED_STEP_COUNT), (x) => {
+      const from = clamp(x - windowLength / 2, 0, length - windowLength);
+      return getMean(from, from + windowLength);
+    }),
   ];
 }
 

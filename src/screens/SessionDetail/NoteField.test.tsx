@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createMemoryApp } from '../../../dev/fakes/createMemoryApp';
 import { pressControl, typeText } from '../../../dev/testing/renderApp';
 import { seedLineTrack } from '../../../dev/testing/seedLineTrack';
-import { openSession } from '../../../dev/testing/sessionSteps';
+import { findChart, openSession } from '../../../dev/testing/sessionSteps';
 import { AUTOSAVE_DELAY_MS } from '../../hooks/useNoteDraft';
 
 async function typeNote({ isDiskFull = false } = {}) {
@@ -34,8 +34,9 @@ describe('the note of a session', () => {
 
     await pressControl('Back');
     await pressControl(/^Session, /);
+    await findChart('Speed');
 
-    expect(await screen.findByDisplayValue('Windy')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Windy')).toBeOnTheScreen();
   });
 
   it('is saved by a retry after a failed write', async () => {
