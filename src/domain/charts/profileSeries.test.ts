@@ -12,7 +12,7 @@ import {
 import { getSeriesRange, interpolateSeries } from './series';
 
 /** 1.2 km at 4 m/s, paused by hand from 100 s to 200 s while the athlete moved on. */
-const PAUSED_POINTS = createLinePoints()
+const PAUSED_POINTS = simulateFixes({ path: createLinePath(1200), speedMps: 4 })
   .map((point, elapsedS) => ({ ...point, segmentIndex: elapsedS <= 100 ? 0 : 1 }))
   .filter((_, elapsedS) => elapsedS <= 100 || elapsedS >= 200);
 

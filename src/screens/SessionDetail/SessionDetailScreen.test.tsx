@@ -55,7 +55,7 @@ describe('statistics', () => {
 
     await openSession(app);
 
-    expect(screen.getByLabelText(/^Pace 9:(39|40)\/mi/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Pace 9:39/mi')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^mi 3, 9:39, 9:39\/mi/)).toBeOnTheScreen();
     expect(await findChart('Speed')).toHaveAccessibleName(/6\.2 mph over 4\.97 mi/);
   });
@@ -71,7 +71,7 @@ describe('statistics', () => {
   });
 
   it('labels the last partial split', async () => {
-    await openSessionOfPoints(createLinePoints({ distanceM: 1204 }));
+    await openSessionOfPoints(createLinePoints());
 
     expect(screen.getByLabelText(/^Last 0\.20 km, 0:50/)).toBeOnTheScreen();
   });
@@ -102,12 +102,12 @@ describe('diagrams', () => {
   });
 
   it('moves one cursor across them', async () => {
-    await openSessionOfPoints(createLinePoints({ distanceM: 1204 }));
+    await openSessionOfPoints(createLinePoints());
 
     await dragAcrossChart('Speed', 0.1, 0.5);
 
     expect(screen.getAllByText('at 0.60 km')).toHaveLength(2);
-    expect(screen.getByText('at 2:31')).toBeOnTheScreen();
+    expect(screen.getByText('at 2:30')).toBeOnTheScreen();
   });
 });
 
