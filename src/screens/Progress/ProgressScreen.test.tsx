@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createMemoryApp, type MemoryApp } from '../../../dev/fakes/createMemoryApp';
-import { pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { pressControl, renderApp, waitForTabTransition } from '../../../dev/testing/renderApp';
 import { seedLineTrack } from '../../../dev/testing/seedLineTrack';
 
 let app: MemoryApp;
@@ -10,9 +10,14 @@ beforeEach(async () => {
   app = await createMemoryApp();
 });
 
+async function openTab(name: string) {
+  await pressControl(name, 'tab');
+  await waitForTabTransition();
+}
+
 async function openProgress() {
   await renderApp(app);
-  await pressControl('Progress', 'tab');
+  await openTab('Progress');
 }
 
 function findSelectedOption(name: string) {
@@ -102,12 +107,12 @@ describe('with sessions', () => {
     await openProgress();
     await screen.findByRole('button', { name: 'Run record, 1K, 3:20, 5 Jan, Canal' });
 
-    await pressControl('Tracks', 'tab');
+    await openTab('Tracks');
     await pressControl(/^Canal,/);
     await pressControl('More actions');
     await pressControl('Delete');
     await pressControl('Delete track');
-    await pressControl('Progress', 'tab');
+    await openTab('Progress');
 
     const name = 'Run record, 1K, 4:10, 1 Jan, Park';
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();

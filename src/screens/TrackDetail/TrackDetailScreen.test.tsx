@@ -36,6 +36,8 @@ async function openTrack(name = 'Canal') {
   await renderApp(app);
   await pressControl(new RegExp(`^${name},`));
   await screen.findByText('Touch and hold the map to add one.');
+  // FlashList renders once more in the frame after its first layout.
+  await act(() => new Promise((resolve) => requestAnimationFrame(resolve)));
 }
 
 async function chooseAction(label: string) {
