@@ -51,7 +51,7 @@ describe('statistics', () => {
   it('converts the pace, the splits and the diagrams to imperial units', async () => {
     const app = await createMemoryApp();
     await app.services.settings.updateSettings({ units: 'imperial' });
-    await seedLineTrack(app.services, 'Loop', { distanceM: 8000, speedMps: SIX_MINUTE_PACE_MPS });
+    await seedLineTrack(app.services, 'Loop', { distanceM: 7999, speedMps: SIX_MINUTE_PACE_MPS });
 
     await openSession(app);
 
