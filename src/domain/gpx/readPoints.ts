@@ -4,7 +4,7 @@ import type { GpxPoint, GpxWaypoint } from './GpxDocument';
 import { type PointRun, RUN_TAG } from './splitGpx';
 import { parseDecimal, parseTime, parseUtcOffsetMin, toName } from './values';
 import { parseWaypointCategory } from './vocabulary';
-import { findElements, findText, parseXml, type XmlNode } from './xml';
+import { findElements, findText, parsePointXml, parseXml, type XmlNode } from './xml';
 
 // Devices write values such as -32768 and 1e25 for an unknown elevation.
 const MIN_ELEVATION_M = -12_000;
@@ -18,20 +18,6 @@ export interface RunContent {
   invalidElevationCount: number;
   utcOffsetMin: number | null;
   unreadableTime: string | null;
-}
-
-/**
- * Drops indentation and turns the leading `ele` and `time` elements of each point into attributes.
- * The library's cost is mostly per element, so this halves the time to read a typical file.
- */
-function compactPoints(xml: string): string {
-  return xml
-    .replace(/>\s+</g, '><')
-    .replace(
-      /(<trkpt [^<>]*["'])>(?:<ele>([^<>"&]*)<\/ele>)?(?:<time>([^<>"&]*)<\/time>)?/g,
-      '$1 ele="$2" time="$3">',
-    )
-    .replace(/(<trkpt [^<>]*")><\/trkpt>/g, '$1/>');
 }
 
 function readWaypoint({ lat, lon, ele, t }: GpxPoint, children: XmlNode[]): GpxWaypoint {
@@ -48,7 +34,7 @@ function readWaypoint({ lat, lon, ele, t }: GpxPoint, children: XmlNode[]): GpxW
 
 export function readPoints({ tagName, excerpt }: PointRun): RunContent {
   const isWaypoint = tagName === 'wpt';
-  const [nodes] = findElements(parseXml(excerpt, isWaypoint ? undefined : compactPoints), RUN_TAG);
+  const [nodes] = findElements(isWaypoint ? parseXml(excerpt) : parsePointXml(excerpt), RUN_TAG);
   const content: RunContent = {
     points: [],
     waypoints: [],

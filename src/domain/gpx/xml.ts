@@ -2,6 +2,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import type { Excerpt } from './Excerpt';
 import { createDamageError, NoTrackPointsError } from './GpxDocument';
+import { compactPoints, omitPlainPoints } from './plainPoints';
 import { RUN_TAG } from './splitGpx';
 
 /** A node as the parser gives it in document order: `{ name: children }` or `{ '#text': text }`. */
@@ -39,16 +40,10 @@ function assertWellFormed(excerpt: Excerpt): void {
   throw createDamageError(excerpt.getSourceLine(line, col ?? 1), detail);
 }
 
-/**
- * Parses and validates `excerpt`, and returns its top-level nodes. `compact` returns an equivalent
- * text that is quicker to read.
- */
-export function parseXml(excerpt: Excerpt, compact?: (xml: string) => string): XmlNode[] {
-  const xml = compact ? compact(excerpt.getText()) : excerpt.getText();
-  let nodes: XmlNode[];
+/** Runs before the validator, because only the parser stops early on deep nesting. */
+function parseNodes(xml: string, excerpt: Excerpt): XmlNode[] {
   try {
-    // The parser runs first, because only it stops early on deep nesting.
-    nodes = parser.parse(xml) as XmlNode[];
+    return parser.parse(xml) as XmlNode[];
   } catch (error) {
     if (/nested tags/.test(String(error))) {
       throw new NoTrackPointsError('The file’s elements are nested too deeply for a GPX file.');
@@ -56,9 +51,20 @@ export function parseXml(excerpt: Excerpt, compact?: (xml: string) => string): X
     assertWellFormed(excerpt);
     throw new NoTrackPointsError('The file is damaged and cannot be read as XML.');
   }
-  if (XMLValidator.validate(xml) === true) return nodes;
+}
+
+/** Parses and validates `excerpt`, and returns its top-level nodes. */
+export function parseXml(excerpt: Excerpt): XmlNode[] {
+  const nodes = parseNodes(excerpt.getText(), excerpt);
   assertWellFormed(excerpt);
-  return parseXml(excerpt);
+  return nodes;
+}
+
+/** Like `parseXml` but faster. A point's `ele` and `time` can come back as attributes. */
+export function parsePointXml(excerpt: Excerpt): XmlNode[] {
+  const xml = compactPoints(excerpt.getText());
+  const nodes = parseNodes(xml, excerpt);
+  return XMLValidator.validate(omitPlainPoints(xml)) === true ? nodes : parseXml(excerpt);
 }
 
 /** Returns the children of each element called `name` among `nodes`. */
