@@ -18,6 +18,7 @@ async function openTrack(...laterSessions: LineSession[]) {
   for (const session of laterSessions) await seedLineSession(app.services, trackId, session);
   await renderApp(app);
   await pressControl(/^Loop/);
+  await screen.findAllByRole('button', { name: /^Session, / });
 }
 
 describe('the best time card', () => {
