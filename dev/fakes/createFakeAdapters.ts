@@ -22,7 +22,7 @@ import {
 
 export interface FakeSms extends Sms {
   behavior: 'available' | 'unavailable' | 'throwing';
-  composedMessages: { phone: string; message: string }[];
+  composedMessages: { phone: string | null; message: string }[];
 }
 
 export interface FakeSystem extends System {

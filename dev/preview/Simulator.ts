@@ -8,7 +8,7 @@ import type { Controls } from './controls';
 
 const FIX_INTERVAL_MS = 1000;
 /** A longer advance delivers its fixes in batches, as a phone does in the background. */
-const MAX_BATCH_COUNT = 120;
+const MAX_BATCH_COUNT = 30;
 const WEAK_ACCURACY_M = 65;
 const APPROXIMATE_ACCURACY_M = 3000;
 

@@ -12,6 +12,12 @@ export function installBrowserPolyfills(): void {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
   BackHandler.addEventListener = () => ({ remove() {} });
+
+  // A covered screen keeps its layout, as on a phone. FlashList would otherwise measure no height.
+  const style = document.createElement('style');
+  style.textContent = `
+    [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }`;
+  document.head.append(style);
 }
 
 /** Makes `AppState` report that the app is active again, as after a visit to the system settings. */

@@ -77,8 +77,8 @@ defineState('live-minimized', async (preview) => {
 defineState('waypoint-add', async (preview) => {
   await recordFreely(preview, 500);
   await preview.press('Add waypoint');
-  await preview.page.getByLabel('Name').fill('Spring');
   await preview.press('Water', 'radio');
+  await preview.page.getByLabel('Name').fill('Spring');
 });
 
 defineState('backtrack-live', async (preview) => {
@@ -91,6 +91,7 @@ defineState('backtrack-live', async (preview) => {
 defineState('save-new-track', async (preview) => {
   await recordFreely(preview, 900);
   await preview.press('Stop');
+  await preview.page.getByLabel('Track name').click();
   await preview.page.getByLabel('Track name').fill('North shore');
 });
 

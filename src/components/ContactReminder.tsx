@@ -17,7 +17,7 @@ export function ContactReminder(): ReactElement | null {
 
   const text =
     status === 'notSet'
-      ? 'Add an emergency contact before you head out'
+      ? 'Add an emergency contact for SOS'
       : 'Enter your emergency contact’s number again';
   return (
     <Touchable

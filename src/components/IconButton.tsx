@@ -13,6 +13,8 @@ interface IconButtonProps {
   isDisabled?: boolean;
   /** Highlights a mode that the button has turned on. */
   isActive?: boolean;
+  /** Stands out from a dark map. */
+  isOnMap?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +25,7 @@ export function IconButton({
   onPress,
   isDisabled,
   isActive = false,
+  isOnMap = false,
   style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
@@ -31,7 +34,7 @@ export function IconButton({
       label={label}
       onPress={onPress}
       disabled={isDisabled}
-      style={[styles.button, isActive && styles.active, style]}
+      style={[styles.button, isOnMap && styles.onMap, isActive && styles.active, style]}
     >
       <Icon name={icon} color={isActive ? 'onTone' : 'text'} />
     </Touchable>
@@ -48,5 +51,6 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  onMap: { backgroundColor: colors.raised },
   active: { backgroundColor: colors.ghost },
 }));

@@ -40,7 +40,7 @@ const HAPTIC_EFFECTS: Record<HapticKind, () => Promise<void>> = {
 const sms: Sms = {
   isAvailable: () => ExpoSms.isAvailableAsync(),
   async openComposer(phone, message) {
-    await ExpoSms.sendSMSAsync([phone], message);
+    await ExpoSms.sendSMSAsync(phone === null ? [] : [phone], message);
   },
 };
 

@@ -49,9 +49,9 @@ export function formatProximity(distanceM: number, units: Units): string {
   return `${formatNumber(value, value < 100 ? 1 : 0)} ${distance.symbol}`;
 }
 
-/** Returns " · ±4 m" to append to a GPS status, or nothing when the accuracy is unknown. */
+/** Returns " ±4 m" to append to a GPS status, or nothing when the accuracy is unknown. */
 export function formatAccuracy({ accuracyM }: Fix, units: Units): string {
-  return accuracyM === null ? '' : ` · ±${joinMeasure(formatLength(accuracyM, units))}`;
+  return accuracyM === null ? '' : ` ±${joinMeasure(formatLength(accuracyM, units))}`;
 }
 
 export function formatSpeed(speedMps: number, units: Units): Measure {

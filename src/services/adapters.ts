@@ -20,6 +20,7 @@ export interface HeadingReading {
   isCalibrated: boolean;
 }
 
+/** Only the fixes of recording updates have an elevation. */
 export interface LocationProvider {
   getPermission(): Promise<LocationPermission>;
   /** Asks for the "while in use" permission. */
@@ -64,8 +65,11 @@ export interface Speech {
 
 export interface Sms {
   isAvailable(): Promise<boolean>;
-  /** Resolves when the composer closes, which does not mean that the message was sent. */
-  openComposer(phone: string, message: string): Promise<void>;
+  /**
+   * Has no recipient when `phone` is null. Resolves when the composer closes, which does not mean
+   * that the message was sent.
+   */
+  openComposer(phone: string | null, message: string): Promise<void>;
 }
 
 export interface InputFile {

@@ -31,7 +31,7 @@ export function OutputCard({ preview }: PanelProps): ReactElement {
 
   function getLatestSms(): string | undefined {
     const latest = sms.composedMessages.at(-1);
-    return latest && `To ${latest.phone}\n${latest.message}`;
+    return latest && `To ${latest.phone ?? 'no recipient'}\n${latest.message}`;
   }
 
   return (

@@ -8,6 +8,7 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { type Camera, getMetersPerScreenPoint } from './camera';
+import type { MapInsets } from './MapViewProps';
 import { getScale } from './scale';
 
 const MAX_FONT_SCALE = 1.3;
@@ -39,15 +40,26 @@ export function UnavailableNote(): ReactElement {
   );
 }
 
+export function NoPositionNote({ insets }: { insets: MapInsets }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.placeholder, insets]}>
+      <Icon name="satellite-variant" size={40} color="muted" />
+      <AppText variant="labelStrong" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        Your position will appear here
+      </AppText>
+    </View>
+  );
+}
+
 interface RecenterButtonProps {
   isCentered: boolean;
   onPress: () => void;
 }
 
 export function RecenterButton({ isCentered, onPress }: RecenterButtonProps): ReactElement {
-  const styles = useStyles();
   const icon = isCentered ? 'crosshairs-gps' : 'crosshairs';
-  return <IconButton label="Recenter map" icon={icon} onPress={onPress} style={styles.recenter} />;
+  return <IconButton label="Recenter map" icon={icon} onPress={onPress} isOnMap />;
 }
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
@@ -66,7 +78,15 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     opacity: 0.85,
   },
   scaleLine: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.muted },
-  recenter: { backgroundColor: colors.raised },
+  placeholder: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    pointerEvents: 'none',
+  },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,7 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/useTheme';
 import { GridMap } from './grid/GridMap';
-import { RecenterButton, ScaleBar, UnavailableNote } from './MapControls';
+import { NoPositionNote, RecenterButton, ScaleBar, UnavailableNote } from './MapControls';
 import type { MapRendererProps, TileMapProps } from './MapRenderer';
 import type { MapInsets, MapViewProps } from './MapViewProps';
 import { useMapCamera } from './useMapCamera';
@@ -40,6 +40,7 @@ export function MapWithFallback({ content, tileSource }: MapWithFallbackProps): 
   const scene = useMapScene(content, camera, viewport);
   const { status, ...styleHandlers } = useStyleStatus(tileSource?.styleKey ?? null);
   const isStyleLoaded = status === 'loaded';
+  const isFollowing = content.camera === 'follow';
   const rendererProps: MapRendererProps = {
     content,
     scene,
@@ -68,12 +69,13 @@ export function MapWithFallback({ content, tileSource }: MapWithFallbackProps): 
         </View>
       )}
       {!isStyleLoaded && <GridMap {...rendererProps} />}
+      {!hasContent && isFollowing && <NoPositionNote insets={viewport.insets} />}
       <View style={[styles.controls, { bottom: viewport.insets.bottom + SPACING.md }]}>
         <View style={[styles.legend, isStyleLoaded && { marginBottom: tileSource?.logoHeight }]}>
           {status === 'unavailable' && <UnavailableNote />}
           {hasContent && <ScaleBar camera={camera} units={content.units} />}
         </View>
-        {(isUserControlled || content.camera === 'follow') && (
+        {(isUserControlled || (isFollowing && hasContent)) && (
           <RecenterButton isCentered={!isUserControlled} onPress={recenter} />
         )}
       </View>

@@ -72,7 +72,7 @@ describe('without a contact', () => {
     await pressControl('Open SMS');
 
     expect(app.adapters.sms.composedMessages).toEqual([
-      { phone: '', message: expect.stringContaining('47.42113, 10.98530') },
+      { phone: null, message: expect.stringContaining('47.42113, 10.98530') },
     ]);
   });
 });

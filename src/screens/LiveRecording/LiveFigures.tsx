@@ -41,7 +41,7 @@ export function LiveFigures({ session, times, eleM, isCompact }: LiveFiguresProp
   const size = isCompact ? 'medium' : 'large';
 
   return (
-    <View style={styles.figures}>
+    <View style={!isCompact && styles.figures}>
       <View style={styles.mainRow}>
         <Figure
           label={hasPaused ? `Moving · ${formatDuration(times.elapsedS)} elapsed` : 'Time'}
@@ -97,7 +97,7 @@ export function LiveFigures({ session, times, eleM, isCompact }: LiveFiguresProp
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  figures: { gap: SPACING.xs },
+  figures: { gap: SPACING.sm },
   mainRow: { flexDirection: 'row', alignItems: 'center' },
   mainFigure: { flexGrow: 1, minWidth: '36%' },
   divider: {

@@ -65,12 +65,13 @@ export function LiveOverlay({
         <SosButton />
       </View>
       <View style={styles.row}>
-        <IconButton label="Minimize" icon="chevron-down" onPress={onLeave} />
+        <IconButton isOnMap label="Minimize" icon="chevron-down" onPress={onLeave} />
         <View style={styles.status}>
           {guidance && status && <Badge label={status.title} icon={status.icon} tone="gold" />}
         </View>
         {voiceCues && (
           <IconButton
+            isOnMap
             label={isMuted ? 'Unmute voice cues' : 'Mute voice cues'}
             icon={isMuted ? 'volume-off' : 'volume-high'}
             onPress={() => controls.setMuted(!isMuted)}
@@ -78,6 +79,7 @@ export function LiveOverlay({
         )}
         {session && session.stats.distanceM > 0 && (
           <IconButton
+            isOnMap
             label={isBacktracking ? 'End back to start' : 'Back to start'}
             icon="arrow-u-left-top"
             isActive={isBacktracking}

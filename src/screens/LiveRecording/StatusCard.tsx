@@ -30,7 +30,7 @@ export function StatusCard({ recording, status }: StatusCardProps): ReactElement
   return (
     <HeadlineCard
       title="Recording"
-      subtitle={label + (recording.latestFix ? formatAccuracy(recording.latestFix, units) : '')}
+      subtitle={`${label} · GPS${recording.latestFix ? formatAccuracy(recording.latestFix, units) : ''}`}
       symbol={<Icon name={icon} color="onTone" size={24} />}
       symbolColor="primary"
     />

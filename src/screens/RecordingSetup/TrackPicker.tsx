@@ -47,7 +47,7 @@ export function TrackPicker({
           <EmptyState
             illustration={<IconBadge icon="ghost" tone="ghost" size={96} />}
             title="No tracks to race yet"
-            message="Record a route once, or import a GPX file. Your best time on it becomes the ghost to beat."
+            message="Record or import a route first. Your best time on it becomes the ghost to beat."
           />
         ) : (
           <QueryFallback query={list} />

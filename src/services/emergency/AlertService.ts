@@ -51,7 +51,7 @@ export class AlertService {
     if (!isAvailable) return reportStatus('unavailable');
 
     const cancelTimer = clock.schedule(() => reportStatus('opened'), COMPOSER_OPENING_MS);
-    const [result] = await Promise.allSettled([sms.openComposer(phone ?? '', message)]);
+    const [result] = await Promise.allSettled([sms.openComposer(phone, message)]);
     cancelTimer();
     reportStatus(result.status === 'fulfilled' ? 'opened' : 'unavailable');
   }
