@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+const ICON_SIZE = 20;
+
 interface BannerProps {
   tone: Tone;
   icon: IconName;
@@ -21,21 +23,23 @@ export function Banner({ tone, icon, title, message, action }: BannerProps): Rea
   const { solid, tint } = TONE_COLORS[tone];
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: colors[tint] }]}>
-      <Icon name={icon} color={solid} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        {message !== undefined && (
-          <AppText variant="label" color="muted">
-            {message}
-          </AppText>
+      <View style={styles.titleRow}>
+        <Icon name={icon} color={solid} size={ICON_SIZE} />
+        <AppText variant="bodyStrong" style={styles.title}>
+          {title}
+        </AppText>
+        {action && (
+          <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+            <AppText variant="bodyStrong" color={solid}>
+              {action.label}
+            </AppText>
+          </Touchable>
         )}
       </View>
-      {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="bodyStrong" color={solid}>
-            {action.label}
-          </AppText>
-        </Touchable>
+      {message !== undefined && (
+        <AppText variant="label" color="muted" style={styles.message}>
+          {message}
+        </AppText>
       )}
     </View>
   );
@@ -54,18 +58,19 @@ export function ErrorBanner({ title, error }: ErrorBannerProps): ReactElement | 
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.control,
-  },
-  text: { flex: 1, paddingVertical: SPACING.md },
+  banner: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.control },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1, paddingVertical: SPACING.md },
   action: {
     minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,
     alignItems: 'flex-end',
     justifyContent: 'center',
+  },
+  message: {
+    marginTop: -10,
+    marginBottom: SPACING.md,
+    marginLeft: ICON_SIZE + SPACING.sm,
+    pointerEvents: 'none',
   },
 });

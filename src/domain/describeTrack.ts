@@ -1,4 +1,10 @@
-import { formatDistance, formatDuration, formatProximity, joinMeasure } from './format';
+import {
+  formatDistance,
+  formatDuration,
+  formatProximity,
+  joinMeasure,
+  keepTogether,
+} from './format';
 import { getDistanceM } from './geodesy';
 import type { Coordinate, TrackSummary, Units } from './model';
 
@@ -10,7 +16,7 @@ export function describeTrack(
   start: Coordinate = track.outline[0],
 ): string {
   const best = track.bestTimeS === null ? 'no time yet' : `best ${formatDuration(track.bestTimeS)}`;
-  const summary = `${joinMeasure(formatDistance(track.distanceM, units))} · ${best}`;
+  const summary = `${joinMeasure(formatDistance(track.distanceM, units))} · ${keepTogether(best)}`;
   if (position === null) return summary;
   return `${summary}\nStarts ${formatProximity(getDistanceM(position, start), units)} away`;
 }

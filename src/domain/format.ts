@@ -15,6 +15,11 @@ export function joinMeasure({ value, unit }: Measure): string {
   return unit.startsWith('/') ? `${value}${unit}` : `${value} ${unit}`.trim();
 }
 
+/** Replaces the spaces of `text` so that a line does not break inside it. */
+export function keepTogether(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function formatNumber(value: number, decimalCount = 0): string {
   const digits = Math.abs(value).toFixed(decimalCount);
   return value < 0 && Number(digits) > 0 ? MINUS_SIGN + digits : digits;

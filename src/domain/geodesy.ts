@@ -93,5 +93,7 @@ export function projectOntoLeg(point: Coordinate, from: Coordinate, to: Coordina
   const squaredLength = legX * legX + legY * legY;
   const fraction =
     squaredLength > 0 ? clamp((pointX * legX + pointY * legY) / squaredLength, 0, 1) : 1;
-  return { fraction, distanceM: Math.hypot(pointX - legX * fraction, pointY - legY * fraction) };
+  const offsetX = pointX - legX * fraction;
+  const offsetY = pointY - legY * fraction;
+  return { fraction, distanceM: Math.sqrt(offsetX * offsetX + offsetY * offsetY) };
 }

@@ -1,8 +1,11 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
+/** The options of a query with a large result that cannot change under its key. */
+export const STATIC_QUERY = { staleTime: 'static', structuralSharing: false } as const;
+
 /**
  * Queries read the local database, so they never wait for a network and go stale only after a
- * mutation. A query whose result cannot change under its key opts out with `staleTime: 'static'`.
+ * mutation.
  */
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({

@@ -13,6 +13,7 @@ import type { RecordingPlan } from '../domain/recording/RecordingPlan';
 import type { RecordingView, SessionView } from '../services/recorder/RecordingView';
 import type { SavePreview } from '../services/recorder/savePreview';
 import type { SaveRequest } from '../services/recorder/saveSession';
+import { STATIC_QUERY } from './createQueryClient';
 import { useServices } from './useServices';
 
 /** Renders the caller after every fix. */
@@ -59,8 +60,7 @@ export function useSavePreview(session: SessionView): UseQueryResult<SavePreview
     // Late fixes can still add points while the Save sheet is open.
     queryKey: ['savePreview', session.id, session.pointCount],
     queryFn: () => recorder.getSavePreview(),
-    staleTime: 'static',
-    structuralSharing: false,
+    ...STATIC_QUERY,
     placeholderData: keepPreviousData,
   });
 }

@@ -10,7 +10,8 @@ import {
 import type { Session, Track, TrackPoint } from '../domain/model';
 import type { Profile } from '../domain/recording/ProfileSample';
 import { createTrimmedDraft, type TimeRange } from '../services/library/trimming';
-import { getPointsKey, STATIC_QUERY } from './useDiagramData';
+import { STATIC_QUERY } from './createQueryClient';
+import { getPointsKey } from './useDiagramData';
 import { useServices } from './useServices';
 
 /** A session as it will be stored after a trim. */

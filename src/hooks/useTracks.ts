@@ -9,6 +9,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { Coordinate, RoutePoint, Track, TrackSummary } from '../domain/model';
+import { STATIC_QUERY } from './createQueryClient';
 import { useServices } from './useServices';
 
 const PAGE_TRACK_COUNT = 10;
@@ -45,8 +46,7 @@ export function useTrackRoute(track: Track): UseQueryResult<RoutePoint[]> {
     // A route changes only when its session is trimmed, which changes `distanceM`.
     queryKey: ['route', track.id, track.distanceM],
     queryFn: () => tracks.getRoute(track.id),
-    staleTime: 'static',
-    structuralSharing: false,
+    ...STATIC_QUERY,
   });
 }
 

@@ -14,6 +14,8 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// Only the screen's edge swipes back, because maps and charts take horizontal drags.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 // A native modal would cover the bottom sheets on iOS, so these screens are cards that slide up.
 const SLIDE_UP = { animation: 'slide_from_bottom' } as const;
 
@@ -23,7 +25,7 @@ interface RootNavigatorProps {
 
 export function RootNavigator({ isDatabaseAvailable }: RootNavigatorProps): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {isDatabaseAvailable ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

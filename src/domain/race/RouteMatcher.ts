@@ -7,7 +7,10 @@ import type { SampledRoute } from './SampledRoute';
 export const CORRIDOR_M = 50;
 
 const STEP_M = 10;
-const BAND_HALF_WIDTH = 4;
+/** The samples on each side of the expected progress that are always candidates. */
+const BAND_HALF_WIDTH = 2;
+/** A costlier step widens the search. A step that makes no progress along the route costs this. */
+const MAX_CONFIDENT_STEP_COST = 5;
 const MAX_NEARBY_COUNT = 24;
 
 /** Lateral distance up to this is GPS noise and costs nothing. */
@@ -23,7 +26,7 @@ const COVERAGE_SLACK_M = 20;
 /** Route advance during a manual pause up to this is GPS noise and rounding to samples. */
 const PAUSE_SLACK_M = 15;
 
-const REFINEMENT_HALF_WIDTH = 4;
+const REFINEMENT_HALF_WIDTH = 3;
 /** Just after a turnaround both directions fit the position, and going backward is the wrong one. */
 const COST_PER_REGRESSION_M = 4;
 const MAX_REGRESSION_COST = 20;
@@ -43,6 +46,10 @@ interface Step {
 }
 
 const ROUTE_START: Candidate = { progressM: 0, cost: 0, coveredM: 0, pausedAdvanceM: 0 };
+
+function findCheapest(candidates: readonly Candidate[]): Candidate {
+  return candidates.reduce((best, other) => (other.cost < best.cost ? other : best));
+}
 
 /** The odometer follows a turnaround, and the straight line includes the leg it has not counted. */
 function getTravelM(from: ProfileSample, to: ProfileSample): number {
@@ -90,30 +97,39 @@ export class RouteMatcher {
 
   private runStep(sample: ProfileSample): void {
     const { route } = this;
-    const nearbyIndexes = route.findNearbyIndexes(sample, MAX_NEARBY_COUNT, CORRIDOR_M);
-    if (nearbyIndexes.length === 0) {
-      this.hasLeftCorridor = true;
-      return;
-    }
-
     const step = this.describeStep(sample);
-    const indexes = new Set(nearbyIndexes);
-    const bandCenterM = this.best.progressM + step.expectedAdvanceM;
-    for (let offset = -BAND_HALF_WIDTH; offset <= BAND_HALF_WIDTH; offset++) {
-      indexes.add(route.getIndexAt(bandCenterM + offset * route.spacingM));
-    }
+    const bandIndexes = this.getBandIndexes(step);
+    const candidates = bandIndexes.map((index) => this.createCandidate(sample, index, step));
 
-    const candidates: Candidate[] = [];
-    for (const index of indexes) {
-      const lateralM = getDistanceM(sample, route.samples[index]);
-      // The first step joins the route where the athlete is, so it has no far candidates.
-      if (this.stepSample === null && lateralM > CORRIDOR_M && index !== nearbyIndexes[0]) continue;
-      candidates.push(this.createCandidate(index * route.spacingM, lateralM, step));
+    if (!this.hasConfidentMatch(candidates)) {
+      const nearbyIndexes = route.findNearbyIndexes(sample, MAX_NEARBY_COUNT, CORRIDOR_M);
+      this.hasLeftCorridor = nearbyIndexes.length === 0;
+      if (this.hasLeftCorridor) return;
+      for (const index of nearbyIndexes) {
+        if (!bandIndexes.includes(index))
+          candidates.push(this.createCandidate(sample, index, step));
+      }
     }
     this.candidates = candidates;
-    this.best = candidates.reduce((best, other) => (other.cost < best.cost ? other : best));
+    this.best = findCheapest(candidates);
     this.stepSample = sample;
     this.hasLeftCorridor = false;
+  }
+
+  /** The first step has no band, so that it joins the route where the athlete is. */
+  private getBandIndexes(step: Step): number[] {
+    if (this.stepSample === null) return [];
+    const centerIndex = this.route.getIndexAt(this.best.progressM + step.expectedAdvanceM);
+    const lastIndex = Math.min(this.route.samples.length - 1, centerIndex + BAND_HALF_WIDTH);
+    const indexes: number[] = [];
+    for (let index = Math.max(0, centerIndex - BAND_HALF_WIDTH); index <= lastIndex; index++) {
+      indexes.push(index);
+    }
+    return indexes;
+  }
+
+  private hasConfidentMatch(candidates: readonly Candidate[]): boolean {
+    return candidates.some(({ cost }) => cost - this.best.cost < MAX_CONFIDENT_STEP_COST);
   }
 
   private describeStep(sample: ProfileSample): Step {
@@ -133,7 +149,9 @@ export class RouteMatcher {
     return { expectedAdvanceM, maxCoveredM, isAcrossPause };
   }
 
-  private createCandidate(progressM: number, lateralM: number, step: Step): Candidate {
+  private createCandidate(sample: ProfileSample, index: number, step: Step): Candidate {
+    const progressM = index * this.route.spacingM;
+    const lateralM = getDistanceM(sample, this.route.samples[index]);
     const expectedOriginM = progressM - step.expectedAdvanceM;
     let origin = this.best;
     let cost = origin.cost + MAX_JUMP_COST;

@@ -1,19 +1,37 @@
 import Flatbush from 'flatbush';
 
 import { createLocalPlane, getDistanceM, interpolateCoordinate, type LocalPlane } from '../geodesy';
-import { clamp, findInterval } from '../interpolation';
+import { clamp } from '../interpolation';
 import type { Coordinate, RoutePoint } from '../model';
 
 const TARGET_SPACING_M = 10;
 /** Routes over 1,000 km get a wider spacing in place of more samples. */
 const MAX_SAMPLE_COUNT = 100_000;
 
-function measureRoute(points: readonly RoutePoint[]): { point: RoutePoint; distanceM: number }[] {
+/** Returns the distance along the route of each point. */
+function measureRoute(points: readonly RoutePoint[]): number[] {
   let distanceM = 0;
   return points.map((point, index) => {
     const previous = points[Math.max(0, index - 1)];
     if (previous.segmentIndex === point.segmentIndex) distanceM += getDistanceM(previous, point);
-    return { point, distanceM };
+    return distanceM;
+  });
+}
+
+function resampleRoute(
+  points: readonly RoutePoint[],
+  distancesM: readonly number[],
+  spacingM: number,
+  sampleCount: number,
+): Coordinate[] {
+  let toIndex = 0;
+  return Array.from({ length: sampleCount }, (_, index) => {
+    const distanceM = index * spacingM;
+    while (toIndex < points.length - 1 && distancesM[toIndex] < distanceM) toIndex++;
+    const fromIndex = Math.max(0, toIndex - 1);
+    const legM = distancesM[toIndex] - distancesM[fromIndex];
+    const fraction = legM > 0 ? (distanceM - distancesM[fromIndex]) / legM : 1;
+    return interpolateCoordinate(points[fromIndex], points[toIndex], fraction);
   });
 }
 
@@ -31,14 +49,11 @@ export class SampledRoute {
 
   /** `points` is not empty. */
   constructor(points: readonly RoutePoint[]) {
-    const measured = measureRoute(points);
-    this.lengthM = measured[measured.length - 1].distanceM;
+    const distancesM = measureRoute(points);
+    this.lengthM = distancesM[distancesM.length - 1];
     const legCount = clamp(Math.ceil(this.lengthM / TARGET_SPACING_M), 1, MAX_SAMPLE_COUNT);
     this.spacingM = this.lengthM > 0 ? this.lengthM / legCount : TARGET_SPACING_M;
-    this.samples = Array.from({ length: legCount + 1 }, (_, index) => {
-      const leg = findInterval(measured, ({ distanceM }) => distanceM, index * this.spacingM);
-      return interpolateCoordinate(leg.from.point, leg.to.point, leg.fraction);
-    });
+    this.samples = resampleRoute(points, distancesM, this.spacingM, legCount + 1);
     this.start = this.samples[0];
     this.end = this.samples[legCount];
 

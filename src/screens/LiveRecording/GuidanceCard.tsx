@@ -3,7 +3,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Icon } from '../../components/Icon';
 import { formatBearing } from '../../domain/compass';
-import { formatDistance, formatProximity, joinMeasure } from '../../domain/format';
+import { formatDistance, formatProximity, joinMeasure, keepTogether } from '../../domain/format';
 import type { Guidance } from '../../domain/race/RouteGuide';
 import type { Compass } from '../../hooks/useCompass';
 import { useUnits } from '../../hooks/useSettings';
@@ -53,7 +53,7 @@ export function GuidanceCard({ guidance, compass, leadsToStart }: GuidanceCardPr
   return (
     <HeadlineCard
       title={turnLabel ?? 'Follow the arrow'}
-      subtitle={`${bearing} · ${remaining} to ${leadsToStart ? 'start' : 'go'}`}
+      subtitle={`${bearing} · ${keepTogether(`${remaining} to ${leadsToStart ? 'start' : 'go'}`)}`}
       symbol={arrow}
       symbolColor="text"
     />

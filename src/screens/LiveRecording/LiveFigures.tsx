@@ -68,7 +68,7 @@ export function LiveFigures({ session, times, eleM, isCompact }: LiveFiguresProp
           style={styles.rates}
         >
           <Figure label={rateUnit} measure={current.value} size="small" isCentered />
-          <Figure label="Average" measure={average.value} size="small" isCentered />
+          <Figure label="Avg" measure={average.value} size="small" isCentered />
         </Touchable>
         <Figure
           label="Elevation"

@@ -5,9 +5,10 @@ import { type CursorStore, DiagramCard } from '../../components/charts/DiagramCa
 import { QueryFallback } from '../../components/QueryFallback';
 import { formatSessionLabels } from '../../domain/charts/sessionLabels';
 import type { Session, Track } from '../../domain/model';
-import { type DiagramData, useAttempt } from '../../hooks/useDiagramData';
+import { useAttempt } from '../../hooks/useDiagramData';
 import { useUnits } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
+import type { DiagramData } from '../../services/library/diagramData';
 import {
   type ChartedSession,
   createSessionDiagrams,

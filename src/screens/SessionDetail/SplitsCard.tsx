@@ -22,7 +22,7 @@ import {
 } from '../../domain/format';
 import type { ActivityType, Session } from '../../domain/model';
 import { UNIT_SETS } from '../../domain/units';
-import type { DiagramData } from '../../hooks/useDiagramData';
+import type { DiagramData } from '../../services/library/diagramData';
 import { useUnits } from '../../hooks/useSettings';
 import { SplitHeader, SplitRow } from './SplitRow';
 

@@ -19,7 +19,7 @@ import { interpolateField } from '../../domain/interpolation';
 import type { Session, Units } from '../../domain/model';
 import type { RouteTimeline } from '../../domain/race/RouteTimeline';
 import { UNIT_SETS } from '../../domain/units';
-import type { DiagramData } from '../../hooks/useDiagramData';
+import type { DiagramData } from '../../services/library/diagramData';
 
 /** More splits than this are too close together for dots. */
 const MAX_DOTTED_SPLIT_COUNT = 25;
