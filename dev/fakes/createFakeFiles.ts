@@ -21,7 +21,6 @@ export function createInputFile(name: string, content: string | Uint8Array): Inp
   return {
     name,
     sizeBytes: bytes.length,
-    readBytes: async () => bytes,
     async *readChunks() {
       for (let start = 0; start < bytes.length; start += CHUNK_BYTE_COUNT) {
         yield bytes.subarray(start, start + CHUNK_BYTE_COUNT);

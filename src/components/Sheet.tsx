@@ -61,6 +61,8 @@ export function Sheet({
   }, []);
 
   const handleBackPress = useEffectEvent(() => {
+    // The library leaves a modal on screen when it is unmounted before it has opened.
+    if (!hasOpened) return true;
     if (hasUnsavedInput) setIsConfirming(true);
     else onClose();
     return true;

@@ -1,4 +1,4 @@
-import type { ActivityType, WaypointCategory } from '../domain/model';
+import { ACTIVITY_TYPES, type ActivityType, type WaypointCategory } from '../domain/model';
 import type { ColorName } from '../theme/tokens';
 import type { IconName } from './Icon';
 
@@ -15,6 +15,11 @@ export const ACTIVITY_APPEARANCE: Record<ActivityType, Appearance> = {
   ski: { label: 'Ski', icon: 'ski' },
   other: { label: 'Other', icon: 'compass-outline' },
 };
+
+export const ACTIVITY_OPTIONS = ACTIVITY_TYPES.map((value) => ({
+  value,
+  ...ACTIVITY_APPEARANCE[value],
+}));
 
 export const WAYPOINT_APPEARANCE: Record<WaypointCategory, Appearance & { color: ColorName }> = {
   view: { label: 'View', icon: 'binoculars', color: 'gold' },

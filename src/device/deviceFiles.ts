@@ -34,7 +34,6 @@ function createInputFile(file: File, name: string, isTemporaryCopy: boolean): In
     name,
     // Android reports null for a file that is gone. Reading it then rejects.
     sizeBytes: file.size ?? 0,
-    readBytes: () => file.bytes(),
     readChunks: () => (file.uri.startsWith('file:') ? readWithHandle : readWithoutHandle)(file),
     release() {
       if (isTemporaryCopy && file.exists) file.delete();

@@ -75,7 +75,6 @@ export interface Sms {
 export interface InputFile {
   name: string;
   sizeBytes: number;
-  readBytes(): Promise<Uint8Array>;
   /** Yields the content in order, in chunks of bounded size. Each call starts from the beginning. */
   readChunks(): AsyncIterable<Uint8Array>;
   /** Deletes the app's temporary copy, if there is one. Never touches the user's original. */

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { IconHeading } from '../../components/IconHeading';
 import { MessageBubble } from '../../components/MessagePreview';
 import { TextField } from '../../components/TextField';
 import { CallOrCloseRow } from './CallOrCloseRow';
 import { describeRecipient } from './describeRecipient';
 import { LocationStatus } from './LocationStatus';
 import { PositionSummary } from './PositionSummary';
-import { StepHeader } from './StepHeader';
 import type { AlertFlow } from './useAlertFlow';
 import { WaitingIndicator } from './WaitingIndicator';
 
@@ -31,7 +31,9 @@ export function ConfirmStep({ flow, onCancel }: ConfirmStepProps): ReactElement 
       : 'Send your location?';
   return (
     <>
-      <StepHeader
+      <IconHeading
+        icon="alert-octagon-outline"
+        tone="danger"
         title={isWaiting ? 'Waiting for GPS…' : question}
         subtitle={step === 'loading' ? 'Reading your contact…' : describeRecipient(recipient)}
       />

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { IconHeading } from '../../components/IconHeading';
 import { CopyableMessage } from '../../components/CopyableMessage';
 import { CallOrCloseRow } from './CallOrCloseRow';
 import { describeRecipient } from './describeRecipient';
-import { StepHeader } from './StepHeader';
 import type { AlertFlow } from './useAlertFlow';
 
 interface ResultStepProps {
@@ -19,7 +19,8 @@ export function ResultStep({ flow, onClose }: ResultStepProps): ReactElement {
   const isOpened = flow.step === 'opened';
   return (
     <>
-      <StepHeader
+      <IconHeading
+        tone="danger"
         title={isOpened ? 'Check your messages' : 'SMS is not available'}
         subtitle={describeRecipient(recipient)}
         icon={isOpened ? 'message-question-outline' : 'message-off-outline'}

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { IconHeading } from '../../components/IconHeading';
 import { MessageBubble } from '../../components/MessagePreview';
 import type { StoredContact } from '../../hooks/useEmergencyContact';
 import { SPACING } from '../../theme/tokens';
@@ -9,7 +10,6 @@ import { ContactFields } from '../EmergencyContact/ContactFields';
 import { useContactForm } from '../EmergencyContact/useContactForm';
 import { LocationStatus } from './LocationStatus';
 import { PositionSummary } from './PositionSummary';
-import { StepHeader } from './StepHeader';
 import type { AlertFlow } from './useAlertFlow';
 
 interface SetupStepProps {
@@ -32,7 +32,12 @@ export function SetupStep({
 
   return (
     <>
-      <StepHeader title="Emergency contact" subtitle="Who should get your alert?" />
+      <IconHeading
+        icon="alert-octagon-outline"
+        tone="danger"
+        title="Emergency contact"
+        subtitle="Who should get your alert?"
+      />
       <MessageBubble>
         <PositionSummary location={flow.location} />
       </MessageBubble>

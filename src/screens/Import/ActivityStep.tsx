@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ACTIVITY_APPEARANCE } from '../../components/appearance';
+import { ACTIVITY_OPTIONS } from '../../components/appearance';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,12 +11,11 @@ import { RouteThumbnail } from '../../components/RouteThumbnail';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { TilePicker } from '../../components/TilePicker';
 import { Touchable } from '../../components/Touchable';
-import { ACTIVITY_TYPES, type ActivityType } from '../../domain/model';
+import type { ActivityType } from '../../domain/model';
 import { useImportControls } from '../../hooks/useImport';
 import type { ActivityQuestion } from '../../services/transfer/ImportQueue';
 import { SIZE, SPACING } from '../../theme/tokens';
 
-const ACTIVITY_OPTIONS = ACTIVITY_TYPES.map((value) => ({ value, ...ACTIVITY_APPEARANCE[value] }));
 const REMAINING_FILES_LABEL = 'Use this for the other files that name no activity';
 
 interface ActivityStepProps {

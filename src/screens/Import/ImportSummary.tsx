@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
-import { IconBadge } from '../../components/IconBadge';
+import { IconHeading } from '../../components/IconHeading';
 import { ProgressBar } from '../../components/ProgressBar';
 import { formatCount } from '../../domain/format';
 import type { FileResult, ImportState } from '../../services/transfer/ImportQueue';
-import { SPACING, type Tone } from '../../theme/tokens';
+import type { Tone } from '../../theme/tokens';
 
 interface Headline {
   icon: IconName;
@@ -69,17 +67,7 @@ export function ImportSummary({ state }: { state: ImportState }): ReactElement {
     : describeProgress(state);
   return (
     <Card>
-      <View style={styles.headline}>
-        <IconBadge icon={icon} tone={tone} size={52} />
-        <View aria-live="polite" style={styles.text}>
-          <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.3}>
-            {title}
-          </AppText>
-          <AppText variant="label" color="muted">
-            {message}
-          </AppText>
-        </View>
-      </View>
+      <IconHeading icon={icon} tone={tone} title={title} subtitle={message} />
       {!isFinished && (
         <ProgressBar
           label={fileNames[results.length] ?? 'Looking for repeats of your tracks'}
@@ -89,8 +77,3 @@ export function ImportSummary({ state }: { state: ImportState }): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
-});

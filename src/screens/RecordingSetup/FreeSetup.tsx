@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ACTIVITY_APPEARANCE } from '../../components/appearance';
+import { ACTIVITY_OPTIONS } from '../../components/appearance';
 import { ScreenScrollView } from '../../components/Screen';
 import { TilePicker } from '../../components/TilePicker';
-import { ACTIVITY_TYPES, type ActivityType, type Fix } from '../../domain/model';
+import type { ActivityType, Fix } from '../../domain/model';
 import { MapPreview } from './MapPreview';
-
-const ACTIVITY_OPTIONS = ACTIVITY_TYPES.map((value) => ({ value, ...ACTIVITY_APPEARANCE[value] }));
 
 interface FreeSetupProps {
   header: ReactElement;

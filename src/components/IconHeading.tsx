@@ -1,24 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import type { IconName } from '../../components/Icon';
-import { IconBadge } from '../../components/IconBadge';
-import { SPACING, type Tone } from '../../theme/tokens';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { SPACING, type Tone } from '../theme/tokens';
 
-interface StepHeaderProps {
+interface IconHeadingProps {
   title: string;
   subtitle: string;
-  icon?: IconName;
-  tone?: Tone;
+  icon: IconName;
+  tone: Tone;
 }
 
-export function StepHeader({
-  title,
-  subtitle,
-  icon = 'alert-octagon-outline',
-  tone = 'danger',
-}: StepHeaderProps): ReactElement {
+export function IconHeading({ title, subtitle, icon, tone }: IconHeadingProps): ReactElement {
   return (
     <View style={styles.header}>
       <IconBadge icon={icon} tone={tone} size={52} />
