@@ -13,10 +13,12 @@ export function installBrowserPolyfills(): void {
   });
   BackHandler.addEventListener = () => ({ remove() {} });
 
-  // A covered screen keeps its layout, as on a phone. FlashList would otherwise measure no height.
+  // As on a phone, a covered screen keeps its layout, without which FlashList measures no height,
+  // and a switch that is on does not get react-native-web's teal thumb.
   const style = document.createElement('style');
   style.textContent = `
-    [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }`;
+    [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
+    [style*='rgb(0, 150, 136)'] { background-color: white !important; }`;
   document.head.append(style);
 }
 

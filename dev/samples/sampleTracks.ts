@@ -41,11 +41,11 @@ export const SAMPLE_TRACKS: readonly SampleTrack[] = [
       { ageDays: 0, startHour: 7.7, speedFactor: 1.02, isRace: true, sampleIntervalS: 2, note: 'Cold and clear. Held the pace on the climb.' },
     ],
     waypoints: [
-      { routeFraction: 0.18, category: 'water', name: 'Fountain', note: 'Turned off in hard frost.' },
-      { routeFraction: 0.42, category: 'danger', name: 'Slippery boardwalk', note: 'Ices over in the morning.' },
-      { routeFraction: 0.6, category: 'view', name: 'Lake lookout', note: '' },
-      { routeFraction: 0.72, category: 'shelter', name: 'Boathouse', note: '' },
-      { routeFraction: 0.92, category: 'other', name: 'Sprint from the gate', note: '400 m to go.' },
+      { routeFraction: 0.1, category: 'water', name: 'Fountain', note: 'Turned off in hard frost.' },
+      { routeFraction: 0.29, category: 'danger', name: 'Slippery boardwalk', note: 'Ices over in the morning.' },
+      { routeFraction: 0.48, category: 'view', name: 'Lake lookout', note: '' },
+      { routeFraction: 0.68, category: 'shelter', name: 'Boathouse', note: '' },
+      { routeFraction: 0.88, category: 'other', name: 'Sprint from the gate', note: 'Flat from here.' },
     ],
   },
   {

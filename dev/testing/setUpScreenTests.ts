@@ -8,6 +8,10 @@ setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 // A query can settle between two steps of a test.
 notifyManager.setNotifyFunction((notify) => void act(notify));
+// FlashList sets state in an animation frame after its first layout.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((time) => void act(() => callback(time)));
 
 jest.mock(
   'react-native-safe-area-context',
