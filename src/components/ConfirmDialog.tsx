@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 
@@ -15,7 +16,6 @@ interface ConfirmDialogProps {
   icon?: IconName;
   confirmLabel: string;
   cancelLabel?: string;
-  isDestructive?: boolean;
   isBusy?: boolean;
   /** The failure of the confirmed action, if any. */
   error?: unknown;
@@ -23,26 +23,32 @@ interface ConfirmDialogProps {
   onCancel: () => void;
 }
 
-/** A question that is shown while it is mounted. */
+/** Asks before a destructive action. It is shown while it is mounted and its screen is focused. */
 export function ConfirmDialog({
   title,
   message,
   icon = 'trash-can-outline',
   confirmLabel,
   cancelLabel = 'Cancel',
-  isDestructive = true,
   isBusy,
   error,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" onRequestClose={onCancel}>
+    <Modal
+      visible={isFocused}
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      onRequestClose={onCancel}
+    >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.backdropContent}>
         <View role="alertdialog" aria-label={title} style={styles.dialog}>
           <View style={styles.question}>
-            <IconBadge icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
+            <IconBadge icon={icon} tone="danger" size={56} />
             <AppText variant="heading" role="heading" align="center" style={styles.text}>
               {title}
             </AppText>
@@ -51,16 +57,26 @@ export function ConfirmDialog({
             </AppText>
           </View>
           <ErrorBanner title="Nothing was changed" error={error} />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isBusy={isBusy}
-            onPress={onConfirm}
-          />
+          <Button label={confirmLabel} variant="danger" isBusy={isBusy} onPress={onConfirm} />
           <Button label={cancelLabel} variant="secondary" isDisabled={isBusy} onPress={onCancel} />
         </View>
       </ScrollView>
     </Modal>
+  );
+}
+
+/** Asks before typed text is dropped. */
+export function DiscardChangesDialog(
+  props: Pick<ConfirmDialogProps, 'onConfirm' | 'onCancel'>,
+): ReactElement {
+  return (
+    <ConfirmDialog
+      title="Discard your changes?"
+      message="What you typed has not been saved."
+      confirmLabel="Discard changes"
+      cancelLabel="Keep editing"
+      {...props}
+    />
   );
 }
 

@@ -4,6 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   type ReactElement,
@@ -14,13 +15,14 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { RADIUS, SPACING } from '../theme/tokens';
 import { createStyleHook } from '../theme/useTheme';
 import { AppText } from './AppText';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardChangesDialog } from './ConfirmDialog';
 
 export const IsInSheetContext = createContext(false);
 
@@ -36,7 +38,50 @@ interface SheetProps {
 }
 
 /** A bottom sheet that is open while it is mounted. It fits its content and scrolls. */
-export function Sheet({
+export function Sheet(props: SheetProps): ReactElement | null {
+  // Sheets lie above the navigator, and a file from another app can push a screen at any time.
+  return useIsFocused() ? <SheetModal {...props} /> : null;
+}
+
+/** Hides the screen behind a sheet from VoiceOver. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, useStyles().container]}>
+      {children}
+    </View>
+  );
+}
+
+interface SheetContentProps extends Pick<SheetProps, 'title' | 'children'> {
+  isMountedStore: StoreApi<boolean>;
+}
+
+/** It outlives its `Sheet` during the closing animation, when a tap would repeat the last action. */
+function SheetContent({ title, isMountedStore, children }: SheetContentProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMounted = useStore(isMountedStore);
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      style={[
+        styles.content,
+        !isMounted && styles.closing,
+        { paddingBottom: insets.bottom + SPACING.lg },
+      ]}
+    >
+      {title !== undefined && (
+        <AppText variant="heading" role="heading" numberOfLines={2}>
+          {title}
+        </AppText>
+      )}
+      <IsInSheetContext value>{children}</IsInSheetContext>
+    </View>
+  );
+}
+
+function SheetModal({
   title,
   onClose,
   hasUnsavedInput = false,
@@ -46,23 +91,24 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
-  const isMountedRef = useRef(false);
+  const [isMountedStore] = useState(() => createStore(() => true));
   const [isConfirming, setIsConfirming] = useState(false);
   // The second tap of a double tap lands on the backdrop of the sheet that the first one opens.
   const [hasOpened, setHasOpened] = useState(false);
   const closesOnBackdropPress = hasOpened && !hasUnsavedInput && !ignoresBackdropPress;
 
   useEffect(() => {
-    isMountedRef.current = true;
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    isMountedStore.setState(true);
+    modal?.present();
     return () => {
-      isMountedRef.current = false;
+      isMountedStore.setState(false);
+      // Without this call, the library leaves a modal on screen that is unmounted before it opens.
+      modal?.dismiss();
     };
-  }, []);
+  }, [isMountedStore]);
 
   const handleBackPress = useEffectEvent(() => {
-    // The library leaves a modal on screen when it is unmounted before it has opened.
-    if (!hasOpened) return true;
     if (hasUnsavedInput) setIsConfirming(true);
     else onClose();
     return true;
@@ -98,43 +144,29 @@ export function Sheet({
         topInset={insets.top + SPACING.sm}
         enablePanDownToClose={!hasUnsavedInput}
         keyboardBlurBehavior="restore"
+        containerComponent={ModalContainer}
         backdropComponent={renderBackdrop}
         backgroundStyle={styles.background}
         handleIndicatorStyle={styles.handle}
         onChange={() => setHasOpened(true)}
         // The modal also reports a dismissal after the closing animation that follows an unmount.
-        onDismiss={() => isMountedRef.current && onClose()}
+        onDismiss={() => isMountedStore.getState() && onClose()}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            aria-label={title}
-            style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-          >
-            {title !== undefined && (
-              <AppText variant="heading" role="heading" numberOfLines={2}>
-                {title}
-              </AppText>
-            )}
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </View>
+          <SheetContent title={title} isMountedStore={isMountedStore}>
+            {children}
+          </SheetContent>
         </BottomSheetScrollView>
       </BottomSheetModal>
       {isConfirming && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="What you typed has not been saved."
-          confirmLabel="Discard changes"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
-          onCancel={() => setIsConfirming(false)}
-        />
+        <DiscardChangesDialog onConfirm={onClose} onCancel={() => setIsConfirming(false)} />
       )}
     </>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  container: { pointerEvents: 'box-none' },
   backdrop: { backgroundColor: colors.scrim },
   background: {
     backgroundColor: colors.card,
@@ -144,4 +176,5 @@ const useStyles = createStyleHook(({ colors }) => ({
   },
   handle: { width: 40, backgroundColor: colors.divider },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  closing: { pointerEvents: 'none' },
 }));

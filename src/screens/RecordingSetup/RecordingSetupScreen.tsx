@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 
 import { Screen } from '../../components/Screen';
@@ -15,10 +16,12 @@ export function RecordingSetupScreen({
 }: ScreenProps<'RecordingSetup'>): ReactElement {
   const { access, openSettings } = useLocationAccess();
   const isRecording = useIsRecording();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (isRecording) navigation.replace('LiveRecording');
-  }, [isRecording, navigation]);
+    // `replace` acts on the topmost screen.
+    if (isRecording && isFocused) navigation.replace('LiveRecording');
+  }, [isRecording, isFocused, navigation]);
 
   return (
     <Screen>
