@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
+import { RecordingBar } from '../components/RecordingBar';
 import { Touchable } from '../components/Touchable';
 import { SIZE, SPACING } from '../theme/tokens';
 import { createStyleHook } from '../theme/useTheme';
-import { RecordingBar } from './RecordingBar';
 import type { TabParamList } from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
@@ -20,7 +20,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <RecordingBar />
+      <RecordingBar style={styles.recordingBar} />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
@@ -51,6 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = createStyleHook(({ colors, shadows }) => ({
   bar: { backgroundColor: colors.card, boxShadow: shadows.floating },
+  recordingBar: { marginTop: SPACING.sm, marginHorizontal: SPACING.sm },
   tabs: { flexDirection: 'row' },
   tab: {
     flex: 1,

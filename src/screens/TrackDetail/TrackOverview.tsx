@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { RecordingBar } from '../../components/RecordingBar';
 import type { RoutePoint, Session, TrackSummary } from '../../domain/model';
-import { SPACING } from '../../theme/tokens';
+import { useIsRecording } from '../../hooks/useRecorder';
+import { SIZE, SPACING } from '../../theme/tokens';
 import { BestTimeCard } from './BestTimeCard';
 import { RouteElevationCard } from './RouteElevationCard';
 import { TrackFigures } from './TrackFigures';
@@ -23,6 +25,7 @@ interface TrackOverviewProps {
 /** The name, statistics, main actions and chart of a track. */
 export function TrackOverview({ track, route, sessions }: TrackOverviewProps): ReactElement {
   const navigation = useNavigation();
+  const isRecording = useIsRecording();
   const hasElevation = route?.some(({ ele }) => ele !== null) ?? true;
 
   function openSetup(mode: 'race' | 'navigate'): void {
@@ -35,21 +38,25 @@ export function TrackOverview({ track, route, sessions }: TrackOverviewProps): R
         {track.name}
       </AppText>
       <TrackFigures track={track} hasElevation={hasElevation} />
-      <View style={styles.buttons}>
-        <Button
-          label="Race this track"
-          icon="flag-checkered"
-          onPress={() => openSetup('race')}
-          style={styles.raceButton}
-        />
-        <Button
-          label="Navigate"
-          icon="compass-outline"
-          variant="secondary"
-          onPress={() => openSetup('navigate')}
-          style={styles.navigateButton}
-        />
-      </View>
+      {isRecording ? (
+        <RecordingBar style={styles.recordingBar} />
+      ) : (
+        <View style={styles.buttons}>
+          <Button
+            label="Race this track"
+            icon="flag-checkered"
+            onPress={() => openSetup('race')}
+            style={styles.raceButton}
+          />
+          <Button
+            label="Navigate"
+            icon="compass-outline"
+            variant="secondary"
+            onPress={() => openSetup('navigate')}
+            style={styles.navigateButton}
+          />
+        </View>
+      )}
       {sessions.length === 0 ? (
         route && <RouteElevationCard route={route} />
       ) : (
@@ -65,6 +72,7 @@ export function TrackOverview({ track, route, sessions }: TrackOverviewProps): R
 const styles = StyleSheet.create({
   overview: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  recordingBar: { minHeight: SIZE.button },
   raceButton: { flexGrow: 2 },
   navigateButton: { flexGrow: 1 },
 });

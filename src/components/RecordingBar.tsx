@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { ACTIVITY_APPEARANCE } from '../components/appearance';
-import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
 import { formatDistance, formatDuration, joinMeasure } from '../domain/format';
 import { useRecording } from '../hooks/useRecorder';
 import { useUnits } from '../hooks/useSettings';
 import type { SessionView } from '../services/recorder/RecordingView';
 import { RADIUS, SIZE, SPACING } from '../theme/tokens';
 import { createStyleHook } from '../theme/useTheme';
+import { ACTIVITY_APPEARANCE } from './appearance';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 function getTitle(session: SessionView | null): string {
   if (session === null) return 'On the way to the start';
@@ -20,7 +20,7 @@ function getTitle(session: SessionView | null): string {
 }
 
 /** Leads back to the live screen. Renders nothing without a recording. */
-export function RecordingBar(): ReactElement | null {
+export function RecordingBar({ style }: { style: StyleProp<ViewStyle> }): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
@@ -31,8 +31,8 @@ export function RecordingBar(): ReactElement | null {
   return (
     <Touchable
       label="Return to your activity"
-      onPress={() => navigation.navigate('LiveRecording')}
-      style={styles.bar}
+      onPress={() => navigation.navigate('LiveRecording', undefined, { pop: true })}
+      style={[styles.bar, style]}
     >
       <Icon name={ACTIVITY_APPEARANCE[plan.activityType].icon} color="onTone" />
       <View style={styles.text}>
@@ -57,8 +57,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    marginTop: SPACING.sm,
-    marginHorizontal: SPACING.sm,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
     backgroundColor: colors.primary,
