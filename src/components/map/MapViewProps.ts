@@ -9,7 +9,7 @@ export interface MapInsets {
   bottom: number;
 }
 
-export interface AthleteMarker extends Coordinate {
+interface AthleteMarker extends Coordinate {
   /** Direction of travel, or null when it is unknown. */
   courseDeg: number | null;
 }
@@ -20,6 +20,8 @@ export interface MapContent {
   route?: readonly RoutePoint[];
   /** `own` draws the route in the primary color, `target` in the ghost color. Default: `own`. */
   routeRole?: 'own' | 'target';
+  /** The part of `route` behind the athlete, from 0 to 1. A change lays out the markers again. */
+  coveredFraction?: number;
   /** Drawn dashed below the route: a compared session, or the whole of a session being trimmed. */
   backgroundRoute?: readonly RoutePoint[];
   trail?: Trail;

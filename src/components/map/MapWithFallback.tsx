@@ -33,7 +33,7 @@ export function MapWithFallback({ content, tileSource }: MapWithFallbackProps): 
   const styles = useStyles();
   const [size, setSize] = useState(SIZE_BEFORE_LAYOUT);
   const viewport = { ...size, insets: content.insets ?? NO_INSETS };
-  const { camera, isUserControlled, hasContent, setUserCamera, recenter } = useMapCamera(
+  const { camera, isUserControlled, hasContent, setUserCamera, recenterCamera } = useMapCamera(
     content,
     viewport,
   );
@@ -76,7 +76,7 @@ export function MapWithFallback({ content, tileSource }: MapWithFallbackProps): 
           {hasContent && <ScaleBar camera={camera} units={content.units} />}
         </View>
         {(isUserControlled || (isFollowing && hasContent)) && (
-          <RecenterButton isCentered={!isUserControlled} onPress={recenter} />
+          <RecenterButton isCentered={!isUserControlled} onPress={recenterCamera} />
         )}
       </View>
     </View>

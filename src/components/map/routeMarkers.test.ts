@@ -76,6 +76,14 @@ test('points the arrows in the direction of travel', () => {
   expect(bearings).toEqual([270, 270, 270]);
 });
 
+test('draws no arrows on the covered part of the route', () => {
+  const route = createRoute(createOutAndBackPath(6000));
+  const measuredRoute = measureRoute(getWorldLines(route));
+  const markers = layOutRouteMarkers(measuredRoute, [], getFitRegion(route), 'metric', 0.5);
+  const bearings = markers.flatMap((marker) => (marker.kind === 'arrow' ? marker.bearingDeg : []));
+  expect(bearings.map(Math.round)).toEqual([270, 270, 270]);
+});
+
 test('does not measure the gap between two segments', () => {
   const route = [
     ...createRoute(createLinePath(1000)),

@@ -134,13 +134,15 @@ function createArrow(
 
 /**
  * Lays out the markers of `route` so that none collides with another or with one of `pins`. Ends
- * take priority over distances, and distances over arrows.
+ * take priority over distances, and distances over arrows. The first `coveredFraction` of the route
+ * gets no arrows.
  */
 export function layOutRouteMarkers(
   route: readonly MeasuredPoint[],
   pins: readonly WorldPoint[],
   region: Region,
   units: Units,
+  coveredFraction = 0,
 ): RouteMarker[] {
   if (route.length === 0) return [];
   const metersPerPoint = getMetersPerScreenPoint(region);
@@ -167,7 +169,10 @@ export function layOutRouteMarkers(
   const arrowIntervalM =
     distanceIntervalM /
     Math.max(1, Math.round(distanceIntervalM / metersPerPoint / ARROW_INTERVAL));
-  const arrowCandidates = sampleRegion(route, region, arrowIntervalM / 2, arrowIntervalM);
+  const coveredM = coveredFraction * route[route.length - 1].distanceM;
+  const arrowCandidates = sampleRegion(route, region, arrowIntervalM / 2, arrowIntervalM).filter(
+    ({ distanceM }) => distanceM > coveredM,
+  );
   const arrows = selectFreePoints(arrowCandidates, region, occupied, MIN_ARROW_GAP).map((point) =>
     createArrow(route, point, ARROW_TANGENT_LENGTH * metersPerPoint),
   );

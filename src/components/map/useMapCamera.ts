@@ -7,15 +7,15 @@ import { getWorldLines } from './WorldLine';
 
 const DEFAULT_COORDINATE = { lat: 0, lon: 0 };
 
-export interface MapCamera {
+interface MapCamera {
   camera: Camera;
-  /** True from the user's first gesture until `recenter`. */
+  /** True from the user's first gesture until `recenterCamera`. */
   isUserControlled: boolean;
   /** False while the map has nothing to show, and so no true scale. */
   hasContent: boolean;
   setUserCamera: (camera: Camera) => void;
   /** In follow mode, the first call keeps the user's zoom and a second call resets it. */
-  recenter: () => void;
+  recenterCamera: () => void;
 }
 
 export function useMapCamera(content: MapContent, viewport: Viewport): MapCamera {
@@ -40,7 +40,7 @@ export function useMapCamera(content: MapContent, viewport: Viewport): MapCamera
     isUserControlled: userCamera !== null,
     hasContent: bounds !== null || position !== undefined,
     setUserCamera,
-    recenter() {
+    recenterCamera() {
       setFollowZoom(userCamera?.zoom ?? null);
       setUserCamera(null);
     },

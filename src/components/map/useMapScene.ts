@@ -12,7 +12,7 @@ import { getWorldLines, type WorldLine } from './WorldLine';
 export const MAX_PIN_COUNT = 50;
 const NO_POINTS: readonly RoutePoint[] = [];
 
-export interface Pin {
+interface Pin {
   waypoint: Waypoint;
   point: WorldPoint;
 }
@@ -39,7 +39,13 @@ function selectPins(waypoints: readonly Waypoint[], center: WorldPoint): Pin[] {
 }
 
 export function useMapScene(props: MapViewProps, camera: Camera, viewport: Viewport): MapScene {
-  const { route = NO_POINTS, backgroundRoute = NO_POINTS, waypoints, units } = props;
+  const {
+    route = NO_POINTS,
+    backgroundRoute = NO_POINTS,
+    coveredFraction,
+    waypoints,
+    units,
+  } = props;
   const { chunks, tail } = props.trail ?? EMPTY_TRAIL;
   const { x, y, zoom, width, height } = getRegion(camera, viewport);
   const region = useMemo(() => ({ x, y, zoom, width, height }), [x, y, zoom, width, height]);
@@ -48,8 +54,8 @@ export function useMapScene(props: MapViewProps, camera: Camera, viewport: Viewp
   const pins = useMemo(() => selectPins(waypoints ?? [], region), [waypoints, region]);
   const routeMarkers = useMemo(() => {
     const pinPoints = pins.map(({ point }) => point);
-    return layOutRouteMarkers(measuredRoute, pinPoints, region, units);
-  }, [measuredRoute, pins, region, units]);
+    return layOutRouteMarkers(measuredRoute, pinPoints, region, units, coveredFraction);
+  }, [measuredRoute, pins, region, units, coveredFraction]);
   return {
     region,
     backgroundLines: getWorldLines(backgroundRoute),

@@ -7,6 +7,16 @@ import { useWaypoints, type WaypointTarget } from '../../hooks/useWaypoints';
 import type { RecordingView } from '../../services/recorder/RecordingView';
 import { RADIUS } from '../../theme/tokens';
 
+/** Progress reaches the map in steps of this length, and not with every fix. */
+const PROGRESS_STEP_M = 50;
+
+function getCoveredFraction({ session, target }: RecordingView): number {
+  if (!target || !session?.guidance || session.backtrackRoute) return 0;
+  const { lengthM } = target.route;
+  const stepCount = Math.ceil((lengthM - session.guidance.remainingM) / PROGRESS_STEP_M);
+  return stepCount > 0 ? Math.min(1, (stepCount * PROGRESS_STEP_M) / lengthM) : 0;
+}
+
 interface LiveMapProps {
   recording: RecordingView;
   elapsedS: number;
@@ -36,6 +46,7 @@ export function LiveMap({
       insets={insets}
       route={session?.backtrackRoute ?? target?.routePoints}
       routeRole="target"
+      coveredFraction={getCoveredFraction(recording)}
       trail={session?.backtrackRoute ? undefined : session?.trail}
       waypoints={waypoints}
       athlete={

@@ -10,7 +10,7 @@ import { getScale } from '../scale';
 import type { WorldLine } from '../WorldLine';
 
 /** A rectangle within a region, in screen points. */
-export interface Box {
+interface Box {
   left: number;
   top: number;
   width: number;
