@@ -1,4 +1,5 @@
 import { defineState } from '../support/defineState';
+import type { PreviewDriver } from '../support/PreviewDriver';
 import { openRaceSetup, openSetup, raceLakeLoop } from '../support/recording';
 
 const FAST_MPS = 3.38;
@@ -88,3 +89,41 @@ defineState('save-not-eligible', async (preview) => {
   await preview.press('Stop');
   await preview.getControl('Save').waitFor();
 });
+
+defineState('race-minimized', async (preview) => {
+  await raceLakeLoop(preview, FAST_MPS, 400);
+  await preview.press('Minimize');
+});
+
+/** Gives Lake loop a name of 80 characters and opens its race up to the approach. */
+async function startLongNamedRace(preview: PreviewDriver) {
+  await openRaceSetup(preview, 'Around', {
+    controls: { speedMps: FAST_MPS },
+    seed: async ({ services: { tracks } }) => {
+      const [lakeLoop] = await tracks.listTracks({ offset: 0, limit: 1 });
+      const name =
+        'Around the lake by the old boathouse, over the footbridge and back along the dam';
+      await tracks.renameTrack(lakeLoop.id, name);
+    },
+  });
+  await preview.press('Start race');
+  await preview.getControl('Start anyway').waitFor();
+}
+
+defineState('race-approach-long-name', async (preview) => {
+  await startLongNamedRace(preview);
+  await preview.moveAthlete({ distanceM: 0, offsetM: 320 });
+  await preview.advance(15);
+});
+
+for (const [name, durationS] of [
+  ['save-new-best-long-name', 1560],
+  ['save-not-eligible-long-name', 1270],
+] as const) {
+  defineState(name, async (preview) => {
+    await startLongNamedRace(preview);
+    await preview.advance(durationS);
+    await preview.press('Stop');
+    await preview.getControl('Save').waitFor();
+  });
+}
