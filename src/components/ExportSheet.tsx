@@ -1,27 +1,21 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { formatDateTime, getStartTime } from '../domain/dates';
-import { formatDistance, formatDuration, joinMeasure } from '../domain/format';
 import { createGpxFileName } from '../domain/gpx/buildGpx';
 import type { Session, TrackSummary } from '../domain/model';
 import { useExportTrack } from '../hooks/useExport';
 import { useTrackSessions } from '../hooks/useSessions';
-import { useUnits } from '../hooks/useSettings';
-import { useToday } from '../hooks/useToday';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { createStyleHook } from '../theme/useTheme';
-import { Badge } from './Badge';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { ListRow } from './ListRow';
-import { OptionRow } from './OptionRow';
 import { QueryFallback } from './QueryFallback';
 import { RouteThumbnail } from './RouteThumbnail';
+import { SessionPicker } from './SessionPicker';
 import { Sheet } from './Sheet';
 
-const FIRST_PAGE_ROW_COUNT = 3;
-const PAGE_ROW_COUNT = 20;
+const INITIAL_ROW_COUNT = 3;
 
 interface ExportSheetProps {
   track: TrackSummary;
@@ -50,12 +44,9 @@ function ExportForm({
   onClose,
 }: ExportSheetProps & { sessions: Session[] }): ReactElement {
   const styles = useStyles();
-  const units = useUnits();
-  const today = useToday();
   const exportTrack = useExportTrack(track);
   const preselectedId = sessionId ?? track.bestSessionId;
   const [selectedId, setSelectedId] = useState(preselectedId);
-  const [rowCount, setRowCount] = useState(FIRST_PAGE_ROW_COUNT);
 
   const options = [
     ...sessions.filter(({ id }) => id === preselectedId),
@@ -63,36 +54,16 @@ function ExportForm({
   ];
   const selected = options.find(({ id }) => id === selectedId) ?? options.at(0) ?? null;
 
-  function renderOption(session: Session): ReactElement {
-    const distance = joinMeasure(formatDistance(session.distanceM, units));
-    return (
-      <OptionRow
-        key={session.id}
-        title={formatDateTime(getStartTime(session), today)}
-        subtitle={`${formatDuration(session.movingTimeS)} · ${distance}`}
-        trailing={
-          session.id === track.bestSessionId && <Badge tone="gold" icon="trophy" label="Best" />
-        }
-        isSelected={session === selected}
-        onPress={() => setSelectedId(session.id)}
-      />
-    );
-  }
-
   return (
     <>
       {options.length > 1 && (
-        <View role="radiogroup" aria-label="Session" style={styles.options}>
-          {options.slice(0, rowCount).map(renderOption)}
-          {options.length > rowCount && (
-            <Button
-              label="Show more sessions"
-              variant="plain"
-              isCompact
-              onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-            />
-          )}
-        </View>
+        <SessionPicker
+          sessions={options}
+          initialRowCount={INITIAL_ROW_COUNT}
+          bestSessionId={track.bestSessionId}
+          selectedId={selected?.id ?? null}
+          onSelect={setSelectedId}
+        />
       )}
       <View style={styles.file}>
         <ListRow
@@ -117,7 +88,6 @@ function ExportForm({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  options: { gap: SPACING.sm },
   file: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,

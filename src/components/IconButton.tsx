@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { RADIUS, SIZE } from '../theme/tokens';
 import { createStyleHook } from '../theme/useTheme';
@@ -15,7 +14,8 @@ interface IconButtonProps {
   isActive?: boolean;
   /** Stands out from a dark map. */
   isOnMap?: boolean;
-  style?: StyleProp<ViewStyle>;
+  /** Lies flat inside a card. */
+  isInset?: boolean;
 }
 
 /** A round button for headers and maps. */
@@ -26,7 +26,7 @@ export function IconButton({
   isDisabled,
   isActive = false,
   isOnMap = false,
-  style,
+  isInset = false,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
@@ -34,7 +34,12 @@ export function IconButton({
       label={label}
       onPress={onPress}
       disabled={isDisabled}
-      style={[styles.button, isOnMap && styles.onMap, isActive && styles.active, style]}
+      style={[
+        styles.button,
+        isOnMap && styles.onMap,
+        isInset && styles.inset,
+        isActive && styles.active,
+      ]}
     >
       <Icon name={icon} color={isActive ? 'onTone' : 'text'} />
     </Touchable>
@@ -52,5 +57,6 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
     boxShadow: shadows.card,
   },
   onMap: { backgroundColor: colors.raised },
+  inset: { backgroundColor: colors.inset, boxShadow: [] },
   active: { backgroundColor: colors.ghost },
 }));

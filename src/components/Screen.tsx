@@ -5,14 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../theme/tokens';
 import { createStyleHook } from '../theme/useTheme';
 
-interface ScreenProps {
+interface ScreenLayoutProps {
   children: ReactNode;
   /** Stays at the bottom, above the keyboard and the home indicator. */
   footer?: ReactNode;
 }
 
 /** The root of a screen: the background, clear of the status bar and the keyboard. */
-export function Screen({ children, footer }: ScreenProps): ReactElement {
+export function Screen({ children, footer }: ScreenLayoutProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

@@ -21,6 +21,11 @@ export const ACTIVITY_OPTIONS = ACTIVITY_TYPES.map((value) => ({
   ...ACTIVITY_APPEARANCE[value],
 }));
 
+/** Tells whether athletes of `activityType` read speed, and not pace. */
+export function isMeasuredBySpeed(activityType: ActivityType): boolean {
+  return activityType === 'cycle' || activityType === 'ski';
+}
+
 export const WAYPOINT_APPEARANCE: Record<WaypointCategory, Appearance & { color: ColorName }> = {
   view: { label: 'View', icon: 'binoculars', color: 'gold' },
   water: { label: 'Water', icon: 'water', color: 'water' },

@@ -6,13 +6,13 @@ import type { RestoreResult } from '../services/transfer/LibraryMerger';
 import { useServices } from './useServices';
 
 export interface Transfer<Result> {
-  /** Whole percent from the start of the work until `close`, else null. */
+  /** Whole percent from the start of the work until `closeTransfer`, else null. */
   percent: number | null;
   result: Result | undefined;
   error: Error | null;
-  start(): void;
+  startTransfer(): void;
   /** Cancels the work if it is running, and clears its outcome. */
-  close(): void;
+  closeTransfer(): void;
 }
 
 function useTransfer<Result>(
@@ -32,10 +32,10 @@ function useTransfer<Result>(
     percent,
     result: mutation.data,
     error: mutation.error,
-    start() {
+    startTransfer() {
       if (!mutation.isPending) mutation.mutate(new AbortController());
     },
-    close() {
+    closeTransfer() {
       mutation.variables?.abort();
       mutation.reset();
       setPercent(null);

@@ -27,7 +27,7 @@ export function useAlertLocation(search: LocationSearch): AlertLocation {
   return useStore(search.store);
 }
 
-export interface Composer {
+interface Composer {
   status: 'idle' | ComposerStatus;
   openComposer: (phone: string | null, message: string) => void;
 }

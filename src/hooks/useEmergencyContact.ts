@@ -10,7 +10,7 @@ import type { EmergencyContact } from '../domain/model';
 import { useServices } from './useServices';
 
 /** "numberMissing" means that the details are stored without a number, as after a phone transfer. */
-export type ContactStatus = 'loading' | 'ready' | 'notSet' | 'numberMissing' | 'numberUnreadable';
+type ContactStatus = 'loading' | 'ready' | 'notSet' | 'numberMissing' | 'numberUnreadable';
 
 export interface StoredContact extends ContactDetails {
   status: ContactStatus;

@@ -46,7 +46,7 @@ export function useOpenedFileImport(): void {
   useEffect(() => files.watchOpenedFiles((file) => handleFile(file)), [files]);
 }
 
-export interface ImportControls {
+interface ImportControls {
   answerQuestion(answer: ActivityAnswer): void;
   cancelImport(): void;
   dismissGroup(group: RepeatGroup): void;

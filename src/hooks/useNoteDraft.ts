@@ -7,7 +7,7 @@ import { useServices } from './useServices';
 
 export const AUTOSAVE_DELAY_MS = 600;
 
-export interface NoteDraft {
+interface NoteDraft {
   text: string;
   setText: (text: string) => void;
   isUnsaved: boolean;

@@ -1,9 +1,9 @@
 import { useServices } from './useServices';
 
-export interface RecorderControls {
+interface RecorderControls {
   startSession(): void;
-  pause(): void;
-  resume(): void;
+  pauseRecording(): void;
+  resumeRecording(): void;
   setBacktracking(isEnabled: boolean): void;
   setMuted(isMuted: boolean): void;
   retryWrite(): void;
@@ -18,8 +18,8 @@ export function useRecorderControls(): RecorderControls {
   }
   return {
     startSession: () => runCommand(() => recorder.startSession()),
-    pause: () => runCommand(() => recorder.pause()),
-    resume: () => runCommand(() => recorder.resume()),
+    pauseRecording: () => runCommand(() => recorder.pause()),
+    resumeRecording: () => runCommand(() => recorder.resume()),
     setBacktracking: (isEnabled) => runCommand(() => recorder.setBacktracking(isEnabled)),
     setMuted: (isMuted) => runCommand(() => recorder.setMuted(isMuted)),
     retryWrite: () => runCommand(() => recorder.flush()),

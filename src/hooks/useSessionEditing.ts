@@ -15,7 +15,7 @@ import { getPointsKey } from './useDiagramData';
 import { useServices } from './useServices';
 
 /** A session as it will be stored after a trim. */
-export interface TrimPreview {
+interface TrimPreview {
   session: Session;
   profile: Profile;
 }

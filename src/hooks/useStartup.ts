@@ -11,7 +11,7 @@ interface Startup {
   isSettled: boolean;
   /** Why the database did not open. */
   error: Error | null;
-  retry: () => void;
+  retryStartup: () => void;
 }
 
 export function useStartup(): Startup {
@@ -33,5 +33,5 @@ export function useStartup(): Startup {
     if (isSettled) SplashScreen.hide();
   }, [isSettled]);
 
-  return { isSettled, error: data?.error ?? null, retry: () => void refetch() };
+  return { isSettled, error: data?.error ?? null, retryStartup: () => void refetch() };
 }

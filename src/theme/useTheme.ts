@@ -2,7 +2,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './tokens';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
   /** Values for the `boxShadow` style. */

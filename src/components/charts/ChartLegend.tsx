@@ -10,7 +10,7 @@ import { type ChartLine, DASH_PATTERN, LINE_WIDTH } from './ChartPlot';
 const SWATCH_WIDTH = 16;
 const SWATCH_HEIGHT = 8;
 
-export type LineAppearance = Pick<ChartLine, 'color' | 'stroke'>;
+type LineAppearance = Pick<ChartLine, 'color' | 'stroke'>;
 
 /** An entry without a `color` has no swatch. */
 export interface LegendEntry extends Partial<LineAppearance> {

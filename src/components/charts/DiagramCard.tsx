@@ -23,7 +23,7 @@ export function createCursorStore(): CursorStore {
 }
 
 /** A legend entry whose `value` gives way to the value of `series` under the cursor. */
-export interface DiagramEntry extends LegendEntry {
+interface DiagramEntry extends LegendEntry {
   series: Series;
 }
 

@@ -3,7 +3,7 @@ import type { Scale } from '../../domain/charts/scales';
 import { getSeriesRange, type Series } from '../../domain/charts/series';
 import { clamp, interpolateNumber } from '../../domain/interpolation';
 
-export interface PlotSize {
+interface PlotSize {
   width: number;
   height: number;
 }

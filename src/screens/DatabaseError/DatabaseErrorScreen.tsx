@@ -11,9 +11,9 @@ import { describeError } from '../../domain/errors';
 import { useStartup } from '../../hooks/useStartup';
 
 export function DatabaseErrorScreen(): ReactElement {
-  const { error, retry } = useStartup();
+  const { error, retryStartup } = useStartup();
   return (
-    <Screen footer={<Button label="Try again" icon="refresh" onPress={retry} />}>
+    <Screen footer={<Button label="Try again" icon="refresh" onPress={retryStartup} />}>
       <TabHeader title="Retrace">
         <SosButton />
       </TabHeader>

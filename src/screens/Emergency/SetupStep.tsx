@@ -47,7 +47,7 @@ export function SetupStep({
         label="Save and continue"
         icon="arrow-right"
         variant="danger"
-        onPress={() => form.submit(flow.chooseRecipient)}
+        onPress={() => form.submitForm(flow.chooseRecipient)}
       />
       <View style={styles.row}>
         <Button

@@ -14,7 +14,7 @@ export interface Recipient {
   phone: string | null;
 }
 
-export type AlertStep = 'loading' | 'setup' | 'confirm' | 'waiting' | 'opened' | 'unavailable';
+type AlertStep = 'loading' | 'setup' | 'confirm' | 'waiting' | 'opened' | 'unavailable';
 
 export interface AlertFlow {
   step: AlertStep;

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ConfirmDialog, DiscardChangesDialog } from '../../components/ConfirmDialog';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, ScreenScrollView } from '../../components/Screen';
 import { StackHeader } from '../../components/ScreenHeader';
@@ -60,7 +60,7 @@ export function EmergencyContactScreen(): ReactElement {
         label="Save contact"
         icon="check"
         isBusy={saving.isPending}
-        onPress={() => form.submit(saving.mutate)}
+        onPress={() => form.submitForm(saving.mutate)}
       />
     </>
   );
@@ -72,7 +72,7 @@ export function EmergencyContactScreen(): ReactElement {
           <ContactFields contact={contact} form={form} />
         </Card>
         <MessageCard form={form} />
-        <TestCard submitForm={form.submit} />
+        <TestCard submitForm={form.submitForm} />
         {contact.status !== 'notSet' && (
           <Button
             label="Remove contact"
@@ -95,11 +95,7 @@ export function EmergencyContactScreen(): ReactElement {
         />
       )}
       {blockedAction !== null && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="What you typed has not been saved."
-          confirmLabel="Discard changes"
-          cancelLabel="Keep editing"
+        <DiscardChangesDialog
           onConfirm={() => {
             setBlockedAction(null);
             navigation.dispatch(blockedAction);

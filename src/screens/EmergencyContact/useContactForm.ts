@@ -20,7 +20,7 @@ export interface ContactForm {
     onChangeText: (text: string) => void;
   };
   /** Calls `onValid` with the parsed contact, or shows the errors. */
-  submit: (onValid: (contact: EmergencyContact) => void) => void;
+  submitForm: (onValid: (contact: EmergencyContact) => void) => void;
 }
 
 /** A field follows `contact`, which can load late, until the user edits that field. */
@@ -45,7 +45,7 @@ export function useContactForm(contact: StoredContact): ContactForm {
       error: issues.find(({ path }) => path[0] === name)?.message,
       onChangeText: (text) => setEdits((current) => ({ ...current, [name]: text })),
     }),
-    submit(onValid) {
+    submitForm(onValid) {
       setHasSubmitted(true);
       if (result.success) onValid(result.data);
     },

@@ -10,7 +10,7 @@ import { IconBadge } from '../../components/IconBadge';
 import { ListRow } from '../../components/ListRow';
 import { RouteThumbnail } from '../../components/RouteThumbnail';
 import { formatShortDate, getStartTime } from '../../domain/dates';
-import { formatDistance, formatDuration, joinMeasure } from '../../domain/format';
+import { formatDistance, formatDuration, joinMeasure, keepTogether } from '../../domain/format';
 import { useUnits } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { useTrack } from '../../hooks/useTracks';
@@ -19,7 +19,6 @@ import { useTheme } from '../../theme/useTheme';
 import type { ListItem, TrackItem } from './listItems';
 
 const LEADING_SIZE = 52;
-const NO_BREAK_SPACE = '\u00a0';
 const STATUS_LABELS = { cancelled: 'Cancelled', importing: 'Importing…', waiting: 'Waiting' };
 
 export function ImportRow({ item }: { item: ListItem }): ReactElement {
@@ -78,7 +77,7 @@ function TrackContent({ item }: { item: TrackItem }): ReactElement {
     <>
       <ListRow
         title={(currentTrack ?? track).name}
-        subtitle={details.map((detail) => detail.replaceAll(' ', NO_BREAK_SPACE)).join(' · ')}
+        subtitle={details.map(keepTogether).join(' · ')}
         leading={<RouteThumbnail outline={track.outline} size={LEADING_SIZE} />}
         onPress={currentTrack === null ? undefined : openTrack}
       />

@@ -39,7 +39,7 @@ export function HeadlineCard({
   );
 }
 
-const useStyles = createStyleHook(({ shadows }) => ({
+const useStyles = createStyleHook(({ colors, shadows }) => ({
   card: {
     flex: 1,
     flexDirection: 'row',
@@ -47,6 +47,9 @@ const useStyles = createStyleHook(({ shadows }) => ({
     gap: 10,
     padding: SPACING.sm,
     borderRadius: RADIUS.card,
+    // A shadow does not show on a dark map.
+    borderWidth: 1,
+    borderColor: colors.divider,
     boxShadow: shadows.card,
   },
   symbol: {

@@ -23,7 +23,7 @@ export function LiveControls({
   onStop,
 }: LiveControlsProps): ReactElement {
   const styles = useStyles();
-  const { pause, resume } = useRecorderControls();
+  const { pauseRecording, resumeRecording } = useRecorderControls();
   return (
     <View style={styles.row}>
       <Touchable
@@ -39,7 +39,7 @@ export function LiveControls({
         icon={isPaused ? 'play' : 'pause'}
         variant={isPaused ? 'primary' : 'secondary'}
         isCompact={isCompact}
-        onPress={isPaused ? resume : pause}
+        onPress={isPaused ? resumeRecording : pauseRecording}
         style={styles.button}
       />
       <Button

@@ -46,11 +46,11 @@ export function LiveView({ recording, onLeave, onSaved }: LiveViewProps): ReactE
 
   function openSaveSheet(): void {
     setStop({ resumesOnClose: isRecovered || !session?.isPaused });
-    controls.pause();
+    controls.pauseRecording();
   }
 
   function closeSaveSheet(): void {
-    if (stop?.resumesOnClose) controls.resume();
+    if (stop?.resumesOnClose) controls.resumeRecording();
     setStop(null);
   }
 
@@ -112,7 +112,7 @@ export function LiveView({ recording, onLeave, onSaved }: LiveViewProps): ReactE
         <RecoverySheet
           stats={session.stats}
           activityType={recording.plan.activityType}
-          onContinue={controls.resume}
+          onContinue={controls.resumeRecording}
           onSave={openSaveSheet}
         />
       )}

@@ -21,10 +21,11 @@ interface RaceHeadline {
 function getFinishHeadline(result: RaceResult): RaceHeadline {
   const value = formatDuration(result.movingTimeS);
   if (!result.attempt.isEligibleForBest) {
-    return { tone: 'neutral', value, caption: '', details: ['Finished', 'Not counted for best'] };
+    return { tone: 'neutral', value, caption: 'finished', details: ['Not counted'] };
   }
-  const details = [result.isNewBest ? 'New best!' : 'Finished', describeMargin(result.marginS)];
-  return { tone: result.isNewBest ? 'gold' : 'neutral', value, caption: '', details };
+  const details = [describeMargin(result.marginS)];
+  if (result.isNewBest) return { tone: 'gold', value, caption: 'New best!', details };
+  return { tone: 'neutral', value, caption: 'finished', details };
 }
 
 function getHeadline(race: RaceStatus | null, ghost: Ghost | null): RaceHeadline {

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isMeasuredBySpeed } from '../../components/appearance';
 import { Figure } from '../../components/Figure';
 import { formatDistance, formatDuration, formatPace, formatSpeed } from '../../domain/format';
 import type { ActivityType, SessionStats } from '../../domain/model';
 import { useUnits } from '../../hooks/useSettings';
 import { SPACING } from '../../theme/tokens';
-
-/** The activities whose athletes think in speed and not in pace. */
-const SPEED_ACTIVITIES: readonly ActivityType[] = ['cycle', 'ski'];
 
 interface SummaryFiguresProps {
   stats: SessionStats;
@@ -21,7 +19,7 @@ export function SummaryFigures({ stats, activityType }: SummaryFiguresProps): Re
     <View style={styles.row}>
       <Figure label="Distance" measure={formatDistance(stats.distanceM, units)} isCentered />
       <Figure label="Moving time" measure={formatDuration(stats.movingTimeS)} isCentered />
-      {SPEED_ACTIVITIES.includes(activityType) ? (
+      {isMeasuredBySpeed(activityType) ? (
         <Figure label="Speed" measure={formatSpeed(stats.avgSpeedMps, units)} isCentered />
       ) : (
         <Figure label="Pace" measure={formatPace(stats.avgSpeedMps, units)} isCentered />

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -10,7 +10,6 @@ import type { Metric } from '../../domain/progress/totals';
 import { useToday } from '../../hooks/useToday';
 import type { TotalsSeries } from '../../services/progress/ProgressService';
 import { SPACING } from '../../theme/tokens';
-import { createStyleHook } from '../../theme/useTheme';
 import { MetricPicker } from './MetricPicker';
 import { TotalsChart } from './TotalsChart';
 
@@ -23,7 +22,6 @@ interface TotalsCardProps {
 }
 
 export function TotalsCard({ series, periodsAgo, onSelect }: TotalsCardProps): ReactElement {
-  const styles = useStyles();
   const today = useToday();
   const [metric, setMetric] = useState<Metric>('distanceM');
 
@@ -50,14 +48,14 @@ export function TotalsCard({ series, periodsAgo, onSelect }: TotalsCardProps): R
           icon="chevron-left"
           isDisabled={!hasEarlierSessions}
           onPress={() => onSelect(periodsAgo + 1)}
-          style={styles.stepButton}
+          isInset
         />
         <IconButton
           label={`Next ${unit}`}
           icon="chevron-right"
           isDisabled={periodsAgo === 0}
           onPress={() => onSelect(periodsAgo - 1)}
-          style={styles.stepButton}
+          isInset
         />
       </View>
       <MetricPicker totals={selected} value={metric} onChange={setMetric} />
@@ -71,8 +69,7 @@ export function TotalsCard({ series, periodsAgo, onSelect }: TotalsCardProps): R
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
-  stepButton: { backgroundColor: colors.inset, boxShadow: 'none' },
-}));
+});

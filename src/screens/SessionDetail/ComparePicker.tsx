@@ -1,19 +1,11 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { OptionRow } from '../../components/OptionRow';
+import { SessionPicker } from '../../components/SessionPicker';
 import { Sheet } from '../../components/Sheet';
-import { formatDateTime, getStartTime } from '../../domain/dates';
-import { formatDistance, formatDuration, joinMeasure } from '../../domain/format';
-import type { Session, Units } from '../../domain/model';
-import { useUnits } from '../../hooks/useSettings';
-import { useToday } from '../../hooks/useToday';
-import { SPACING } from '../../theme/tokens';
+import type { Session } from '../../domain/model';
 
-const FIRST_PAGE_ROW_COUNT = 6;
-const PAGE_ROW_COUNT = 30;
+const INITIAL_ROW_COUNT = 6;
 
 interface ComparePickerProps {
   /** Latest first. */
@@ -24,18 +16,11 @@ interface ComparePickerProps {
   onClose: () => void;
 }
 
-/** Moves the fastest qualifying session, the earliest of equals, to the front. */
-function putFastestFirst(sessions: readonly Session[]): readonly Session[] {
+/** Returns the fastest qualifying session, the earliest of equals. */
+function findFastestSession(sessions: readonly Session[]): Session | null {
   const eligible = sessions.filter((session) => session.isEligibleForBest);
-  if (eligible.length === 0) return sessions;
-  const fastest = eligible.reduce((a, b) => (b.movingTimeS <= a.movingTimeS ? b : a));
-  return [fastest, ...sessions.filter((session) => session !== fastest)];
-}
-
-function describeSession(session: Session, units: Units): string {
-  const distance = joinMeasure(formatDistance(session.distanceM, units));
-  const summary = `${formatDuration(session.movingTimeS)} · ${distance}`;
-  return session.isEligibleForBest ? summary : `${summary} · Not counted`;
+  if (eligible.length === 0) return null;
+  return eligible.reduce((a, b) => (b.movingTimeS <= a.movingTimeS ? b : a));
 }
 
 export function ComparePicker({
@@ -45,32 +30,8 @@ export function ComparePicker({
   onSelect,
   onClose,
 }: ComparePickerProps): ReactElement {
-  const units = useUnits();
-  const today = useToday();
-  const [rowCount, setRowCount] = useState(FIRST_PAGE_ROW_COUNT);
-
-  function renderRow(session: Session, index: number): ReactElement {
-    const isBest = session.id === bestSessionId;
-    const isFastest = index === 0 && session.isEligibleForBest;
-    return (
-      <OptionRow
-        key={session.id}
-        title={formatDateTime(getStartTime(session), today)}
-        subtitle={describeSession(session, units)}
-        trailing={
-          isFastest &&
-          (isBest ? (
-            <Badge tone="gold" icon="trophy" label="Best" />
-          ) : (
-            <Badge tone="neutral" label="Next best" />
-          ))
-        }
-        isSelected={session.id === selectedId}
-        onPress={() => onSelect(session.id)}
-      />
-    );
-  }
-
+  const fastest = findFastestSession(sessions);
+  const otherSessions = sessions.filter((session) => session !== fastest);
   return (
     <Sheet title="Compare with" onClose={onClose}>
       {selectedId !== null && (
@@ -81,21 +42,14 @@ export function ComparePicker({
           onPress={() => onSelect(null)}
         />
       )}
-      <View role="radiogroup" style={styles.list}>
-        {putFastestFirst(sessions).slice(0, rowCount).map(renderRow)}
-      </View>
-      {sessions.length > rowCount && (
-        <Button
-          label="Show older sessions"
-          variant="plain"
-          isCompact
-          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-        />
-      )}
+      <SessionPicker
+        sessions={fastest ? [fastest, ...otherSessions] : otherSessions}
+        initialRowCount={INITIAL_ROW_COUNT}
+        bestSessionId={bestSessionId}
+        fastestSessionId={fastest?.id}
+        selectedId={selectedId}
+        onSelect={onSelect}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: SPACING.sm },
-});

@@ -13,7 +13,7 @@ interface FigureGridProps extends Pick<ComponentProps<typeof Figure>, 'size'> {
 export function FigureGrid({ measuresByLabel, size }: FigureGridProps): ReactElement {
   const [gridWidth, setGridWidth] = useState(Infinity);
   const [maxFigureWidth, setMaxFigureWidth] = useState(0);
-  const isCrowded = maxFigureWidth + SPACING.xs > gridWidth / 3;
+  const needsTwoColumns = maxFigureWidth + SPACING.xs > gridWidth / 3;
 
   function handleFigureLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setMaxFigureWidth((width) => Math.max(width, layout.width));
@@ -25,7 +25,7 @@ export function FigureGrid({ measuresByLabel, size }: FigureGridProps): ReactEle
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setGridWidth(layout.width)}
     >
       {Object.entries(measuresByLabel).map(([label, measure]) => (
-        <View key={label} style={[styles.cell, isCrowded && styles.wideCell]}>
+        <View key={label} style={[styles.cell, needsTwoColumns && styles.wideCell]}>
           <View onLayout={handleFigureLayout}>
             <Figure label={label} measure={measure} size={size} />
           </View>

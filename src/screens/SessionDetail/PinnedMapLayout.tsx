@@ -16,13 +16,15 @@ interface PinnedMapLayoutProps {
 /** A map that stays in view above a scrolling column of cards. */
 export function PinnedMapLayout({ map, children }: PinnedMapLayoutProps): ReactElement {
   const styles = useStyles();
-  const [isCramped, setIsCramped] = useState(false);
+  const [isBelowMinHeight, setIsBelowMinHeight] = useState(false);
   return (
     <View
       style={styles.layout}
-      onLayout={({ nativeEvent }) => setIsCramped(nativeEvent.layout.height < MIN_HEIGHT_WITH_MAP)}
+      onLayout={({ nativeEvent }) =>
+        setIsBelowMinHeight(nativeEvent.layout.height < MIN_HEIGHT_WITH_MAP)
+      }
     >
-      <View style={[styles.map, isCramped && styles.hidden]}>{map}</View>
+      <View style={[styles.map, isBelowMinHeight && styles.hidden]}>{map}</View>
       <ScreenScrollView style={styles.layout} keyboardDismissMode="interactive">
         {children}
       </ScreenScrollView>

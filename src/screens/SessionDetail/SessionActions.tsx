@@ -49,7 +49,7 @@ export function SessionActions({ session, track }: SessionProps): ReactElement {
   const [overlay, setOverlay] = useState<'menu' | 'export' | 'delete' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   const items: MenuItem[] = [
-    { label: 'Export GPX', icon: 'export-variant', onPress: () => setOverlay('export') },
+    { label: 'Export GPX', icon: 'tray-arrow-up', onPress: () => setOverlay('export') },
     {
       label: 'Open track',
       icon: 'map-outline',

@@ -38,7 +38,7 @@ function Cell({ style, ...textProps }: AppTextProps): ReactElement {
 export function SplitHeader({ name, rate, climb }: SplitColumns): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.row}>
+    <View aria-hidden style={[styles.row, styles.header]}>
       <Cell variant="caption" style={styles.name}>
         {name}
       </Cell>
@@ -94,6 +94,7 @@ export function SplitRow({
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  header: { marginBottom: -SPACING.xs },
   digits: { fontVariant: ['tabular-nums'] },
   fill: { flex: 1 },
   name: { minWidth: '14%' },

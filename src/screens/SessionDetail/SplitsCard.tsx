@@ -1,9 +1,9 @@
-import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { isMeasuredBySpeed } from '../../components/appearance';
 import { Card } from '../../components/Card';
+import { PagedRows } from '../../components/PagedRows';
 import {
   computeSplits,
   findFastestSplit,
@@ -20,17 +20,14 @@ import {
   formatSpeed,
   joinMeasure,
 } from '../../domain/format';
-import type { ActivityType, Session } from '../../domain/model';
+import type { Session } from '../../domain/model';
 import { UNIT_SETS } from '../../domain/units';
 import type { DiagramData } from '../../services/library/diagramData';
 import { useUnits } from '../../hooks/useSettings';
 import { SplitHeader, SplitRow } from './SplitRow';
 
 /** A half marathon fits without a press. */
-const FIRST_PAGE_ROW_COUNT = 22;
-const PAGE_ROW_COUNT = 100;
-/** These athletes think in speed, and the others in pace. */
-const SPEED_ACTIVITIES: readonly ActivityType[] = ['cycle', 'ski'];
+const INITIAL_ROW_COUNT = 22;
 
 interface SplitsCardProps {
   session: Session;
@@ -45,10 +42,9 @@ export function SplitsCard({ session, data }: SplitsCardProps): ReactElement | n
     () => computeSplits(profile, distanceUnit.sizeSi),
     [profile, distanceUnit],
   );
-  const [rowCount, setRowCount] = useState(FIRST_PAGE_ROW_COUNT);
   if (splits.length === 0) return null;
 
-  const showsSpeed = SPEED_ACTIVITIES.includes(session.activityType);
+  const showsSpeed = isMeasuredBySpeed(session.activityType);
   const formatRate = showsSpeed ? formatSpeed : formatPace;
   const fastest = findFastestSplit(splits);
   const fullBarSpeedMps = getSplitSpeedMps(fastest ?? splits[0]);
@@ -96,26 +92,17 @@ export function SplitsCard({ session, data }: SplitsCardProps): ReactElement | n
         )
       }
     >
-      <View style={styles.table}>
-        <SplitHeader
-          name={distanceUnit.symbol}
-          rate={`${showsSpeed ? 'Speed' : 'Pace'} ${formatRate(0, units).unit}`}
-          climb={elevation.length > 0 ? `Climb ${lengthUnit.symbol}` : ''}
-        />
-        {splits.slice(0, rowCount).map(renderRow)}
-      </View>
-      {splits.length > rowCount && (
-        <Button
-          label="Show more splits"
-          variant="secondary"
-          isCompact
-          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-        />
-      )}
+      <SplitHeader
+        name={distanceUnit.symbol}
+        rate={`${showsSpeed ? 'Speed' : 'Pace'} ${formatRate(0, units).unit}`}
+        climb={elevation.length > 0 ? `Climb ${lengthUnit.symbol}` : ''}
+      />
+      <PagedRows
+        items={splits}
+        initialRowCount={INITIAL_ROW_COUNT}
+        moreLabel="Show more splits"
+        renderRow={renderRow}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  table: { gap: 6 },
-});

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import type { TrimEdge } from '../../domain/charts/trimSelection';
 import { formatDuration, formatMargin } from '../../domain/format';
 import { SPACING } from '../../theme/tokens';
-import { createStyleHook } from '../../theme/useTheme';
 import { EDGE_LABELS } from './TrimHandle';
 
 interface EdgeStepperProps {
@@ -19,7 +18,6 @@ interface EdgeStepperProps {
 }
 
 export function EdgeStepper({ edge, elapsedS, removedS, onStep }: EdgeStepperProps): ReactElement {
-  const styles = useStyles();
   const label = EDGE_LABELS[edge];
   return (
     <View style={styles.row}>
@@ -34,7 +32,7 @@ export function EdgeStepper({ edge, elapsedS, removedS, onStep }: EdgeStepperPro
         icon="minus"
         isDisabled={edge === 'start' && removedS === 0}
         onPress={() => onStep(edge, -1)}
-        style={styles.button}
+        isInset
       />
       <AppText variant="section" align="center" maxFontSizeMultiplier={1.3} style={styles.time}>
         {formatDuration(elapsedS)}
@@ -44,15 +42,14 @@ export function EdgeStepper({ edge, elapsedS, removedS, onStep }: EdgeStepperPro
         icon="plus"
         isDisabled={edge === 'end' && removedS === 0}
         onPress={() => onStep(edge, 1)}
-        style={styles.button}
+        isInset
       />
     </View>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   text: { flex: 1 },
   time: { minWidth: 76, fontVariant: ['tabular-nums'] },
-  button: { backgroundColor: colors.inset, boxShadow: [] },
-}));
+});

@@ -27,7 +27,7 @@ export function BackupCard(): ReactElement {
           title="Create backup"
           subtitle="Everything except your contact’s phone number"
           leading={<IconBadge icon="tray-arrow-up" tone="ghost" />}
-          onPress={backup.start}
+          onPress={backup.startTransfer}
         />
         <Divider />
         <ListRow
@@ -35,7 +35,7 @@ export function BackupCard(): ReactElement {
           title="Restore from backup"
           subtitle="Adds only what is missing"
           leading={<IconBadge icon="backup-restore" tone="ghost" />}
-          onPress={restore.start}
+          onPress={restore.startTransfer}
         />
       </View>
       <TransferSheet
@@ -63,14 +63,14 @@ interface TransferSheetProps<Result> {
 
 /** Shows the progress of `transfer`, and then its result or its error. */
 function TransferSheet<Result>({
-  transfer: { percent, result, error, close },
+  transfer: { percent, result, error, closeTransfer },
   progressTitle,
   errorTitle,
   renderResult,
 }: TransferSheetProps<Result>): ReactElement | null {
   if (error || result) {
     return (
-      <Sheet onClose={close}>
+      <Sheet onClose={closeTransfer}>
         {result ? (
           renderResult(result)
         ) : (
@@ -81,15 +81,15 @@ function TransferSheet<Result>({
             message={describeError(error)}
           />
         )}
-        <Button label="Done" variant={error ? 'secondary' : 'primary'} onPress={close} />
+        <Button label="Done" variant={error ? 'secondary' : 'primary'} onPress={closeTransfer} />
       </Sheet>
     );
   }
   if (percent === null) return null;
   return (
-    <Sheet title={progressTitle} onClose={close}>
+    <Sheet title={progressTitle} onClose={closeTransfer}>
       <ProgressBar label="Keep Retrace open until this is done" percent={percent} />
-      <Button label="Cancel" variant="secondary" onPress={close} />
+      <Button label="Cancel" variant="secondary" onPress={closeTransfer} />
     </Sheet>
   );
 }

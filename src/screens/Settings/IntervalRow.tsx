@@ -20,7 +20,7 @@ export function IntervalRow(): ReactElement {
         icon="minus"
         isDisabled={value <= MIN_SAMPLE_INTERVAL_S}
         onPress={() => saveValue(value - 1)}
-        style={styles.button}
+        isInset
       />
       <AppText variant="bodyStrong" align="center" aria-live="polite" style={styles.value}>
         {value} s
@@ -30,7 +30,7 @@ export function IntervalRow(): ReactElement {
         icon="plus"
         isDisabled={value >= MAX_SAMPLE_INTERVAL_S}
         onPress={() => saveValue(value + 1)}
-        style={styles.button}
+        isInset
       />
     </View>
   );
@@ -49,6 +49,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.inset,
   },
-  button: { backgroundColor: colors.inset, boxShadow: [] },
   value: { minWidth: 32 },
 }));

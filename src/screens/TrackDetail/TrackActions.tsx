@@ -26,7 +26,12 @@ export function TrackActions({ track }: { track: TrackSummary }): ReactElement {
 
   return (
     <>
-      <IconButton label="More actions" icon="dots-horizontal" onPress={() => setOverlay('menu')} />
+      <IconButton
+        isOnMap
+        label="More actions"
+        icon="dots-horizontal"
+        onPress={() => setOverlay('menu')}
+      />
       {overlay === 'menu' && (
         <MenuSheet title={track.name} items={menuItems} onClose={closeOverlay} />
       )}

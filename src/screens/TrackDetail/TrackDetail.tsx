@@ -57,7 +57,12 @@ export function TrackDetail({ track }: { track: TrackSummary }): ReactElement {
           />
         )}
         <View style={[styles.header, { top: top + SPACING.sm }]}>
-          <IconButton label="Back" icon="chevron-left" onPress={() => navigation.goBack()} />
+          <IconButton
+            isOnMap
+            label="Back"
+            icon="chevron-left"
+            onPress={() => navigation.goBack()}
+          />
           <TrackActions track={track} />
         </View>
       </View>

@@ -12,7 +12,7 @@ import { TrackDetail } from './TrackDetail';
 
 export function TrackDetailScreen({ route, navigation }: ScreenProps<'TrackDetail'>): ReactElement {
   const trackQuery = useTrack(route.params.trackId);
-  if (trackQuery.data) return <TrackDetail track={trackQuery.data} />;
+  if (trackQuery.data) return <TrackDetail key={trackQuery.data.id} track={trackQuery.data} />;
   return (
     <Screen>
       <StackHeader title="Track" />

@@ -8,7 +8,7 @@ export type RowContent =
   | { type: 'noSessions' | 'allSessions' | 'waypointHint' };
 
 /** The rows of a section draw one card together, so each knows whether it is at an end. */
-export type RowItem = RowContent & { isFirst: boolean; isLast: boolean };
+type RowItem = RowContent & { isFirst: boolean; isLast: boolean };
 
 export type ListItem = RowItem | { type: 'heading'; title: string };
 

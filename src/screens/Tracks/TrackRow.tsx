@@ -9,7 +9,13 @@ import { Icon } from '../../components/Icon';
 import { RouteThumbnail } from '../../components/RouteThumbnail';
 import { Touchable } from '../../components/Touchable';
 import { formatShortDate, getUtcOffsetMin } from '../../domain/dates';
-import { formatCount, formatDistance, formatDuration, joinMeasure } from '../../domain/format';
+import {
+  formatCount,
+  formatDistance,
+  formatDuration,
+  joinMeasure,
+  keepTogether,
+} from '../../domain/format';
 import type { TrackSummary } from '../../domain/model';
 import { isRecent } from '../../domain/progress/recency';
 import { useUnits } from '../../hooks/useSettings';
@@ -18,7 +24,6 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { createStyleHook } from '../../theme/useTheme';
 
 const THUMBNAIL_SIZE = 76;
-const NO_BREAK_SPACE = '\u00A0';
 
 function describeSessionCount({ sessionCount, source }: TrackSummary): string {
   if (sessionCount > 0) return formatCount(sessionCount, 'session');
@@ -68,7 +73,7 @@ export const TrackRow = memo(function TrackRow({ track }: { track: TrackSummary 
         <View style={styles.detailRow}>
           <Icon name={activity.icon} size={15} color="muted" />
           <AppText variant="label" color="muted" style={styles.fill}>
-            {details.map((detail) => detail.replace(' ', NO_BREAK_SPACE)).join(' · ')}
+            {details.map(keepTogether).join(' · ')}
           </AppText>
         </View>
         <View style={styles.badgeRow}>
