@@ -92,6 +92,14 @@ describe('qualifies', () => {
     expect(attemptRoute(LOOP, paused).isEligibleForBest).toBe(true);
   });
 
+  it('after a manual pause at a standstill between points 10 s apart', () => {
+    const points = simulatePoints(LOOP, {
+      speedMps: (second) => (second > 208 && second <= 262 ? 0 : 3),
+    }).filter((_, second) => second % 10 === 0);
+    const paused = [...points.slice(0, 21), ...toTrackPoints(points.slice(27), 1)];
+    expect(attemptRoute(LOOP, paused).isEligibleForBest).toBe(true);
+  });
+
   it('after a warm-up away from the route', () => {
     const points = simulatePoints([{ x: 0, y: -300 }, ...LINE]);
     expect(attemptRoute(LINE, points).isEligibleForBest).toBe(true);
@@ -159,4 +167,12 @@ describe('finish', () => {
 it('joins a route in the middle', () => {
   const { progressesM } = attemptRoute(LOOP, simulatePoints(LOOP.slice(180), { durationS: 10 }));
   expectInRange(progressesM.at(-1), 1015, 1040);
+});
+
+it('starts on the first of many laps when later ones pass closer', () => {
+  const lap = createLoopPath(400);
+  const shiftedLap = lap.map(({ x, y }) => ({ x, y: y + 8 }));
+  const points = simulatePoints(shiftedLap, { noiseM: 0, durationS: 20 });
+  const { progressesM } = attemptRoute([...lap, ...repeatPath(shiftedLap, 24)], points);
+  expectInRange(progressesM.at(-1), 45, 75);
 });

@@ -24,7 +24,7 @@ const MAX_JUMP_COST = 500;
 const COVERAGE_FACTOR = 1.25;
 const COVERAGE_SLACK_M = 20;
 /** Route advance during a manual pause up to this is GPS noise and rounding to samples. */
-const PAUSE_SLACK_M = 15;
+const MIN_PAUSE_SLACK_M = 15;
 
 const REFINEMENT_HALF_WIDTH = 3;
 /** Just after a turnaround both directions fit the position, and going backward is the wrong one. */
@@ -42,7 +42,8 @@ interface Candidate {
 interface Step {
   expectedAdvanceM: number;
   maxCoveredM: number;
-  isAcrossPause: boolean;
+  /** Advance beyond this happened during a manual pause. */
+  maxUnpausedAdvanceM: number;
 }
 
 const ROUTE_START: Candidate = { progressM: 0, cost: 0, coveredM: 0, pausedAdvanceM: 0 };
@@ -68,6 +69,7 @@ export class RouteMatcher {
   private best = ROUTE_START;
   private stepSample: ProfileSample | null = null;
   private lastSample: ProfileSample | null = null;
+  private sampleCount = 0;
   private hasLeftCorridor = false;
 
   constructor(private readonly route: SampledRoute) {}
@@ -85,6 +87,7 @@ export class RouteMatcher {
 
   addSample(sample: ProfileSample): void {
     const { lastSample, stepSample } = this;
+    this.sampleCount++;
     const isNewSegment = lastSample !== null && lastSample.segmentIndex !== sample.segmentIndex;
     // A step on each side of a pause separates the advance before it from the advance during it.
     if (isNewSegment && lastSample !== stepSample) this.runStep(lastSample);
@@ -98,7 +101,7 @@ export class RouteMatcher {
   private runStep(sample: ProfileSample): void {
     const { route } = this;
     const step = this.describeStep(sample);
-    const bandIndexes = this.getBandIndexes(step);
+    const bandIndexes = this.getBandIndexes(sample, step);
     const candidates = bandIndexes.map((index) => this.createCandidate(sample, index, step));
 
     if (!this.hasConfidentMatch(candidates)) {
@@ -116,9 +119,9 @@ export class RouteMatcher {
     this.hasLeftCorridor = false;
   }
 
-  /** The first step has no band, so that it joins the route where the athlete is. */
-  private getBandIndexes(step: Step): number[] {
-    if (this.stepSample === null) return [];
+  /** Away from the start, the first step has no band, so that it joins where the athlete is. */
+  private getBandIndexes(sample: ProfileSample, step: Step): number[] {
+    if (this.stepSample === null && getDistanceM(sample, this.route.start) > CORRIDOR_M) return [];
     const centerIndex = this.route.getIndexAt(this.best.progressM + step.expectedAdvanceM);
     const lastIndex = Math.min(this.route.samples.length - 1, centerIndex + BAND_HALF_WIDTH);
     const indexes: number[] = [];
@@ -146,7 +149,10 @@ export class RouteMatcher {
     const isAcrossPause = from.segmentIndex !== sample.segmentIndex;
     const travelledOnRouteM = isAcrossPause || this.hasLeftCorridor ? 0 : expectedAdvanceM;
     const maxCoveredM = COVERAGE_FACTOR * travelledOnRouteM + COVERAGE_SLACK_M;
-    return { expectedAdvanceM, maxCoveredM, isAcrossPause };
+    // Up to one sampling interval on each side of a pause is travelled but not recorded.
+    const pauseSlackM = Math.max(MIN_PAUSE_SLACK_M, (2 * from.distanceM) / this.sampleCount);
+    const maxUnpausedAdvanceM = isAcrossPause ? pauseSlackM : Infinity;
+    return { expectedAdvanceM, maxCoveredM, maxUnpausedAdvanceM };
   }
 
   private createCandidate(sample: ProfileSample, index: number, step: Step): Candidate {
@@ -166,7 +172,7 @@ export class RouteMatcher {
 
     const advanceM = Math.max(0, progressM - origin.progressM);
     const newlyCoveredM = lateralM <= CORRIDOR_M ? Math.min(advanceM, step.maxCoveredM) : 0;
-    const pausedAdvanceM = step.isAcrossPause ? Math.max(0, advanceM - PAUSE_SLACK_M) : 0;
+    const pausedAdvanceM = Math.max(0, advanceM - step.maxUnpausedAdvanceM);
     return {
       progressM,
       cost: cost + Math.min(Math.max(0, lateralM - FREE_LATERAL_M), MAX_LATERAL_COST),
