@@ -73,14 +73,14 @@ export interface TrackSearch {
   maxDistanceM: number;
 }
 
-/** Returns the id and the start of each track that matches `search`, in order of insertion. */
+/** Returns the id, start and length of each track that matches `search`, in order of insertion. */
 export function selectTrackStarts(
   sql: SqlConnection,
   search: TrackSearch,
-): Promise<(Coordinate & { id: string })[]> {
+): Promise<(Coordinate & Pick<Track, 'id' | 'distanceM'>)[]> {
   const { activityType, minStartLat, maxStartLat, minDistanceM, maxDistanceM } = search;
   return sql.query(
-    `SELECT id, startLat AS lat, startLon AS lon FROM tracks
+    `SELECT id, distanceM, startLat AS lat, startLon AS lon FROM tracks
      WHERE activityType = ? AND startLat BETWEEN ? AND ? AND distanceM BETWEEN ? AND ?
      ORDER BY rowid`,
     [activityType, minStartLat, maxStartLat, minDistanceM, maxDistanceM],

@@ -5,9 +5,22 @@ import type { Coordinate } from '../model';
 export const MIN_REPEAT_LENGTH_RATIO = 0.85;
 export const MAX_REPEAT_LENGTH_RATIO = 1.5;
 
+/** Two recordings of one route differ in length by less than this fraction. */
+const LENGTH_TOLERANCE = 0.05;
+
 const MAX_PROBE_COUNT = 200;
 const MIN_PASSED_FRACTION = 0.8;
 const NEAR_DISTANCE_M = 60;
+
+/** Orders `tracks` by how much their length differs from `distanceM`. Similar ones keep their order. */
+export function sortByLengthDifference<Item extends { distanceM: number }>(
+  tracks: readonly Item[],
+  distanceM: number,
+): Item[] {
+  const getRank = (track: Item): number =>
+    Math.floor(Math.abs(track.distanceM - distanceM) / (LENGTH_TOLERANCE * Math.max(1, distanceM)));
+  return [...tracks].sort((a, b) => getRank(a) - getRank(b));
+}
 
 /** A cheap test of where a session went, for ruling out tracks before route matching. */
 export class ProximityProbe {

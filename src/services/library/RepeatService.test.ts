@@ -58,6 +58,13 @@ it('finds the covered track behind several tracks in the reverse direction', asy
   expect(await findGroupNames([await addTrack('A')])).toEqual([['Lake loop', 'A']]);
 });
 
+it('prefers the whole route to an older track that is a part of it', async () => {
+  await addTrack('Three laps', { path: repeatPath(LOOP, 3) });
+  await addTrack('Four laps', { path: repeatPath(LOOP, 4) });
+  const trackId = await addTrack('A', { path: repeatPath(LOOP, 4) });
+  expect(await findGroupNames([trackId])).toEqual([['Four laps', 'A']]);
+});
+
 it('merges a group into one track with the fastest session as its best', async () => {
   await addTrack('Lake loop');
   const [group] = await services.repeats.findGroups([await addTrack('A', { speedMps: 4 })]);

@@ -4,6 +4,7 @@ import {
   MAX_REPEAT_LENGTH_RATIO,
   MIN_REPEAT_LENGTH_RATIO,
   ProximityProbe,
+  sortByLengthDifference,
 } from '../../domain/race/repeatCandidates';
 import type { Profile } from '../../domain/recording/ProfileSample';
 import type { Database } from '../../storage/Database';
@@ -31,7 +32,10 @@ export class RepeatService {
     private readonly sessions: SessionService,
   ) {}
 
-  /** Returns the oldest track of `activityType` that `profile` covers, outside `excludedIds`. */
+  /**
+   * Returns a track of `activityType` that `profile` covers, outside `excludedIds`: the closest in
+   * length, and of similar ones the oldest.
+   */
   async findCoveredTrack(
     profile: Profile,
     activityType: ActivityType,
@@ -52,7 +56,7 @@ export class RepeatService {
 
     const slicer = new TimeSlicer();
     let matchCount = 0;
-    for (const start of starts) {
+    for (const start of sortByLengthDifference(starts, distanceM)) {
       await slicer.yieldIfDue();
       if (excludedIds.has(start.id) || !probe.hasPassed(start)) continue;
       const track = await this.tracks.getTrack(start.id);
