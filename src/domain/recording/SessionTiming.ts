@@ -2,6 +2,7 @@ import type { Fix, TrackPoint } from '../model';
 
 const MIN_CLOCK_CHANGE_MS = 60_000;
 const CLOCK_AGREEMENT_MS = 30_000;
+const MAX_BRIDGED_INTERRUPTION_MS = 3_600_000;
 
 /** A manual pause, in session time. `toT` is null until the athlete resumes. */
 export interface Pause {
@@ -53,6 +54,15 @@ export class SessionTiming {
     this.latestT = this.toSessionTime(nowMs);
     const pauses = this.state.pauses.map(({ fromT, toT }) => ({ fromT, toT: toT ?? this.latestT }));
     this.state = { ...this.state, pauses };
+  }
+
+  /** After a relaunch, turns over an hour without recording into a pause instead of a GPS gap. */
+  excludeLongInterruption(nowMs: number): void {
+    const fromT = this.latestT;
+    const toT = this.toSessionTime(nowMs);
+    if (this.isPaused || toT - fromT <= MAX_BRIDGED_INTERRUPTION_MS) return;
+    this.latestT = toT;
+    this.state = { ...this.state, pauses: [...this.state.pauses, { fromT, toT }] };
   }
 
   /** Returns the fixes that were taken while recording, in session time. `fixes` is sorted. */

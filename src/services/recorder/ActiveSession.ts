@@ -36,6 +36,12 @@ export class ActiveSession {
     this.writer = new RecordingWriter(database, info.id);
   }
 
+  /** True from the end of a pause until the first point of the segment that follows it. */
+  get isResuming(): boolean {
+    const { isPaused, state } = this.timing;
+    return !isPaused && (this.live.points.at(-1)?.segmentIndex ?? 0) < state.pauses.length;
+  }
+
   /** Rebuilds the state of an interrupted session from its stored points. */
   async replayPoints(points: readonly TrackPoint[], backtrackSeq: number | null): Promise<void> {
     await new TimeSlicer().forEach(points, (point, index) => {
@@ -56,7 +62,8 @@ export class ActiveSession {
   }
 
   getSnapshot(nowMs: number): LiveSnapshot {
-    return this.live.getSnapshot(this.timing.isPaused ? this.timing.toSessionTime(nowMs) : null);
+    const isBetweenSegments = this.timing.isPaused || this.isResuming;
+    return this.live.getSnapshot(isBetweenSegments ? this.timing.toSessionTime(nowMs) : null);
   }
 
   /** True when waiting for the next fix would leave points unwritten for too long. */

@@ -9,6 +9,7 @@ import {
 import { createLinePath } from '../../../dev/simulation/paths';
 import { simulateFixes } from '../../../dev/simulation/simulateFixes';
 import { expectInRange } from '../../../dev/testing/matchers';
+import { getLiveTimes } from '../../domain/recording/liveTimes';
 
 const FIXES = simulateFixes({ path: createLinePath(5000), speedMps: 3, durationS: 300 });
 
@@ -68,6 +69,14 @@ describe('recording', () => {
     expect(getSessionView(app).stats).toMatchObject({ movingTimeS: 200, elapsedTimeS: 300 });
   });
 
+  it('holds the moving time between Resume and the next point', async () => {
+    await recordFixes(app, FIXES.slice(0, 101));
+    await recorder.pause();
+    app.adapters.clock.advance(600_000);
+    await recorder.resume();
+    expect(getLiveTimes(getSessionView(app), false, app.adapters.clock.now()).movingS).toBe(100);
+  });
+
   it('stores the state paused during an auto-pause', async () => {
     await recordFixes(
       app,
@@ -87,6 +96,37 @@ describe('recording', () => {
     await recordFixes(app, FIXES);
     await app.services.settings.updateSettings({ weightKg: 90 });
     expect((await saveRecording(app)).weightKg).toBe(70);
+  });
+});
+
+describe.each([3600, 300, -300])('with the system clock %d s from the time of fixes', (skewS) => {
+  async function deliverSkewedFixes(fixes) {
+    for (const fix of fixes) {
+      app.adapters.clock.setNow(fix.t + skewS * 1000);
+      await app.adapters.location.emitFixes([fix]);
+    }
+  }
+
+  beforeEach(async () => {
+    await startRecording(app, FIXES[0].t + skewS * 1000);
+    await deliverSkewedFixes(FIXES.slice(0, 101));
+  });
+
+  it('records after the first seconds', () => {
+    expectInRange(getSessionView(app).stats.movingTimeS, 95, 100);
+  });
+
+  it('has a current position', () => {
+    expect(recorder.getLatestFix()).toEqual({ ...FIXES[100], t: app.adapters.clock.now() });
+  });
+
+  it('pauses and resumes at the taps', async () => {
+    const { movingTimeS } = getSessionView(app).stats;
+    await recorder.pause();
+    await deliverSkewedFixes(FIXES.slice(101, 200));
+    await recorder.resume();
+    await deliverSkewedFixes(FIXES.slice(200));
+    expectInRange(getSessionView(app).stats.movingTimeS - movingTimeS, 99, 101);
   });
 });
 
@@ -151,6 +191,40 @@ describe('after the process is killed', () => {
     await relaunchWithUi();
     await deliverFixes(app, fixesAtHome);
     expect((await saveRecording(app)).elapsedTimeS).toBe(100);
+  });
+
+  it('saves the way that the athlete went on without tapping Continue', async () => {
+    await recordFixes(app, FIXES.slice(0, 101));
+    await relaunchWithUi();
+    await deliverFixes(app, FIXES.slice(101));
+    expect((await saveRecording(app)).elapsedTimeS).toBe(300);
+  });
+
+  it('bridges a short interruption', async () => {
+    await recordFixes(app, FIXES.slice(0, 101));
+    app.adapters.clock.setNow(FIXES[200].t);
+    await relaunchWithUi();
+    await recorder.resume();
+    await deliverFixes(app, FIXES.slice(200));
+    expect(getSessionView(app).stats.movingTimeS).toBe(300);
+  });
+
+  it('counts neither the way home nor the night when continued a day later', async () => {
+    await recordFixes(app, FIXES.slice(0, 101));
+    await recorder.flush();
+    const fixesAtHome = FIXES.slice(200).map((fix) => ({
+      ...fix,
+      t: fix.t + 86_400_000,
+      lat: 47.6,
+    }));
+    app.adapters.clock.setNow(fixesAtHome[0].t);
+    await relaunchWithUi();
+    await recorder.resume();
+    await deliverFixes(app, fixesAtHome);
+    expect(getSessionView(app).stats).toMatchObject({
+      movingTimeS: 200,
+      distanceM: expect.closeTo(590, -1.4),
+    });
   });
 
   it('saves what a headless process recorded before the app was reopened', async () => {

@@ -8,7 +8,7 @@ import type { ActiveSession } from './ActiveSession';
 import { loadTarget } from './loadTarget';
 import { Recording, type RecordingDependencies } from './Recording';
 import type { RecorderState } from './RecordingView';
-import { restoreRecording } from './restoreRecording';
+import { restoreRecording, selectActivityPoints } from './restoreRecording';
 import { createSavePreview, type PreviewDependencies, type SavePreview } from './savePreview';
 import { type SaveRequest, saveSession } from './saveSession';
 
@@ -33,7 +33,7 @@ export class Recorder {
 
   /** Called when the user interface starts. Rejects when the database does not open. */
   async handleAppLaunch(): Promise<void> {
-    const launchMs = this.dependencies.adapters.clock.now();
+    const launchMs = this.recording?.getNowMs() ?? this.dependencies.adapters.clock.now();
     await this.initialize();
     const { recording } = this;
     if (recording?.session && recording.recoveredEndT !== null) {
@@ -77,20 +77,18 @@ export class Recorder {
   /** Starts the session at once, which in a race skips the way to the start. */
   async startSession(): Promise<void> {
     if (this.recording === null || this.recording.session !== null) return;
-    this.recording.startSession(this.dependencies.adapters.clock.now());
+    this.recording.startSession(this.recording.getNowMs());
     await this.flush();
   }
 
   pause(): Promise<void> {
-    return this.changeSession(({ timing }) => timing.pause(this.dependencies.adapters.clock.now()));
+    return this.changeSession(({ timing }, nowMs) => timing.pause(nowMs));
   }
 
   /** Also continues a recovered session. */
   resume(): Promise<void> {
     if (this.recording) this.recording.recoveredEndT = null;
-    return this.changeSession(({ timing }) =>
-      timing.resume(this.dependencies.adapters.clock.now()),
-    );
+    return this.changeSession(({ timing }, nowMs) => timing.resume(nowMs));
   }
 
   setBacktracking(isEnabled: boolean): Promise<void> {
@@ -119,7 +117,7 @@ export class Recorder {
     const { recording } = this;
     if (!recording?.session) return null;
     const { info, live } = recording.session;
-    const points = live.points.filter(({ t }) => t <= (recording.recoveredEndT ?? Infinity));
+    const points = selectActivityPoints(live, recording.recoveredEndT);
     return createSavePreview(this.dependencies, info, points, recording.plan.trackId);
   }
 
@@ -158,9 +156,11 @@ export class Recorder {
     else this.publishView();
   }
 
-  private async changeSession(change: (session: ActiveSession) => void): Promise<void> {
+  private async changeSession(
+    change: (session: ActiveSession, nowMs: number) => void,
+  ): Promise<void> {
     if (!this.recording?.session) return;
-    change(this.recording.session);
+    change(this.recording.session, this.recording.getNowMs());
     this.recording.skipCues();
     await this.flush();
   }

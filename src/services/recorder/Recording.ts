@@ -3,6 +3,7 @@ import { getUtcOffsetMin } from '../../domain/dates';
 import type { Fix } from '../../domain/model';
 import { StartApproach } from '../../domain/race/StartApproach';
 import { isUsableFix } from '../../domain/recording/FixFilter';
+import { GpsClock } from '../../domain/recording/GpsClock';
 import type { RecordingPlan } from '../../domain/recording/RecordingPlan';
 import type { Database } from '../../storage/Database';
 import type { Adapters } from '../adapters';
@@ -26,12 +27,14 @@ export interface RecordingDependencies {
 export class Recording {
   readonly announcer: Announcer;
   session: ActiveSession | null = null;
+  /** Its `t` is system time. */
   latestFix: Fix | null = null;
-  /** After a relaunch, the time up to which "Save" keeps points. Null once the athlete continues. */
+  /** After a relaunch, the time at which the activity ended. Null once the athlete continues. */
   recoveredEndT: number | null = null;
 
   private readonly approach: StartApproach | null;
   private readonly createdAtMs: number;
+  private readonly gpsClock = new GpsClock();
 
   constructor(
     private readonly dependencies: RecordingDependencies,
@@ -41,6 +44,11 @@ export class Recording {
     this.createdAtMs = dependencies.adapters.clock.now();
     this.announcer = new Announcer(dependencies.adapters, dependencies.settings);
     this.approach = target?.isRace ? new StartApproach(target.route.start) : null;
+  }
+
+  /** Returns the current time by the clock that stamps fixes. */
+  getNowMs(): number {
+    return this.dependencies.adapters.clock.now() + this.gpsClock.offsetMs;
   }
 
   /** The session keeps the weight and the auto-pause setting that it starts with. */
@@ -65,12 +73,14 @@ export class Recording {
   }
 
   addFixes(batch: readonly Fix[]): void {
-    const nowMs = this.dependencies.adapters.clock.now();
     const fixes = batch.filter(isUsableFix).sort((a, b) => a.t - b.t);
     const newestFix = fixes.at(-1);
     if (newestFix === undefined) return;
+    this.gpsClock.addArrival(newestFix.t, this.dependencies.adapters.clock.now());
+    const nowMs = this.getNowMs();
     const isFresh = Math.abs(nowMs - newestFix.t) <= MAX_FRESH_AGE_MS;
-    if (isFresh || newestFix.t > (this.latestFix?.t ?? Infinity)) this.latestFix = newestFix;
+    const t = newestFix.t - this.gpsClock.offsetMs;
+    if (isFresh || t > (this.latestFix?.t ?? Infinity)) this.latestFix = { ...newestFix, t };
 
     if (this.session === null) this.followApproach(fixes, isFresh);
     if (this.session === null) return;
@@ -95,10 +105,11 @@ export class Recording {
       target,
       latestFix,
       session: session && {
-        ...session.getSnapshot(this.dependencies.adapters.clock.now()),
+        ...session.getSnapshot(this.getNowMs()),
         id: session.info.id,
         isPaused: session.timing.isPaused,
-        clockOffsetMs: session.timing.state.clockOffsetMs,
+        isResuming: session.isResuming,
+        clockOffsetMs: session.timing.state.clockOffsetMs + this.gpsClock.offsetMs,
         writeError: session.writeError,
       },
       approach: !session && approach && latestFix ? approach.getGuidance(latestFix) : null,
@@ -109,14 +120,15 @@ export class Recording {
 
   private followApproach(fixes: readonly Fix[], isFresh: boolean): void {
     const { approach } = this;
-    const arrival = fixes.find((fix) => fix.t >= this.createdAtMs && approach?.detectArrival(fix));
+    const createdAtT = this.createdAtMs + this.gpsClock.offsetMs;
+    const arrival = fixes.find((fix) => fix.t >= createdAtT && approach?.detectArrival(fix));
     if (arrival === undefined) return;
     this.startSession(arrival.t);
     if (isFresh && approach?.hasPosition) this.announcer.announceCues([{ kind: 'start' }]);
   }
 
   private takeCues(session: ActiveSession): Cue[] {
-    const snapshot = session.getSnapshot(this.dependencies.adapters.clock.now());
+    const snapshot = session.getSnapshot(this.getNowMs());
     return this.announcer.takeCues(snapshot, session.live.vertices);
   }
 }

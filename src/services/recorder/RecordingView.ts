@@ -8,6 +8,8 @@ export interface SessionView extends LiveSnapshot {
   id: string;
   /** True during a manual pause. */
   isPaused: boolean;
+  /** True from the end of a manual pause until the next point. */
+  isResuming: boolean;
   /** Session time minus system time. */
   clockOffsetMs: number;
   writeError: unknown;

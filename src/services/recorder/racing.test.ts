@@ -74,6 +74,14 @@ describe('during the race', () => {
     expectInRange(getTimeDeltaS(), -32, -28);
   });
 
+  it('keeps the loss of a pause between Resume and the next point', async () => {
+    await recordFixes(app, simulateRace({ durationS: 100 }), race);
+    await app.services.recorder.pause();
+    app.adapters.clock.advance(30_000);
+    await app.services.recorder.resume();
+    expectInRange(getTimeDeltaS(), -32, -28);
+  });
+
   it('has the same status after a relaunch', async () => {
     await recordFixes(app, simulateRace({ speedMps: 3.3, durationS: 200, noiseM: 2 }), race);
     await app.services.recorder.flush();
