@@ -54,10 +54,16 @@ export function useEmergencyContact(): StoredContact {
 
 export function useSaveContact(): UseMutationResult<void, Error, EmergencyContact> {
   const { emergencyContact } = useServices();
-  return useMutation({ mutationFn: (contact) => emergencyContact.saveContact(contact) });
+  return useMutation({
+    meta: { affectedQueries: ['emergencyContact'] },
+    mutationFn: (contact) => emergencyContact.saveContact(contact),
+  });
 }
 
 export function useRemoveContact(): UseMutationResult<void, Error, void> {
   const { emergencyContact } = useServices();
-  return useMutation({ mutationFn: () => emergencyContact.removeContact() });
+  return useMutation({
+    meta: { affectedQueries: ['emergencyContact'] },
+    mutationFn: () => emergencyContact.removeContact(),
+  });
 }

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import type { InputFile } from '../services/adapters';
 import type { RepeatGroup } from '../services/library/RepeatService';
 import type { ActivityAnswer, ImportState } from '../services/transfer/ImportQueue';
+import { NO_INVALIDATION } from './createQueryClient';
 import { useServices } from './useServices';
 
 function useImportFiles(): (files: InputFile[]) => void {
@@ -27,6 +28,7 @@ export function useStartImport(): () => void {
   const navigation = useNavigation();
   const importFiles = useImportFiles();
   const { mutate, isPending } = useMutation({
+    ...NO_INVALIDATION,
     mutationFn: () => importQueue.pickFiles(),
     onSuccess: (files) => {
       if (files === null) navigation.navigate('Import');

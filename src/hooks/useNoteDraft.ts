@@ -24,6 +24,7 @@ export function useNoteDraft(session: Session): NoteDraft {
   const { sessions, adapters } = useServices();
   const [text, setText] = useState(session.note);
   const update = useMutation({
+    meta: { affectedQueries: ['session', 'sessions'] },
     mutationFn: (note: string) => sessions.updateNote(session.id, note),
   });
   const isUnsaved = text.trim() !== session.note;

@@ -13,7 +13,7 @@ import type { RecordingPlan } from '../domain/recording/RecordingPlan';
 import type { RecordingView, SessionView } from '../services/recorder/RecordingView';
 import type { SavePreview } from '../services/recorder/savePreview';
 import type { SaveRequest } from '../services/recorder/saveSession';
-import { STATIC_QUERY } from './createQueryClient';
+import { NO_INVALIDATION, STATIC_QUERY } from './createQueryClient';
 import { useServices } from './useServices';
 
 /** Renders the caller after every fix. */
@@ -49,6 +49,7 @@ export function useRecordingEffects(): void {
 export function useStartRecording(): UseMutationResult<void, Error, RecordingPlan> {
   const { recorder, adapters } = useServices();
   return useMutation({
+    ...NO_INVALIDATION,
     mutationFn: (plan) => recorder.start(plan),
     onSuccess: () => adapters.haptics.play('impact'),
   });

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import type { Settings, Units } from '../domain/model';
+import { NO_INVALIDATION } from './createQueryClient';
 import { useServices } from './useServices';
 
 export function useSettings(): Settings {
@@ -14,5 +15,8 @@ export function useUnits(): Units {
 
 export function useUpdateSettings(): UseMutationResult<void, Error, Partial<Settings>> {
   const { settings } = useServices();
-  return useMutation({ mutationFn: (changes) => settings.updateSettings(changes) });
+  return useMutation({
+    ...NO_INVALIDATION,
+    mutationFn: (changes) => settings.updateSettings(changes),
+  });
 }

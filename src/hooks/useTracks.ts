@@ -12,7 +12,9 @@ import type { Coordinate, RoutePoint, Track, TrackSummary } from '../domain/mode
 import { STATIC_QUERY } from './createQueryClient';
 import { useServices } from './useServices';
 
-const PAGE_TRACK_COUNT = 10;
+/** Pages grow from the first size to the second, because a write refetches them one by one. */
+const MIN_PAGE_TRACK_COUNT = 10;
+const MAX_PAGE_TRACK_COUNT = 160;
 
 /** Pages through the tracks by their last date, or by the distance from `origin` to their start. */
 export function useTrackList(
@@ -21,11 +23,12 @@ export function useTrackList(
   const { tracks } = useServices();
   return useInfiniteQuery({
     queryKey: ['tracks', origin],
-    queryFn: ({ pageParam: offset }) =>
-      tracks.listTracks({ offset, limit: PAGE_TRACK_COUNT }, origin),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, pages) =>
-      lastPage.length < PAGE_TRACK_COUNT ? null : pages.length * PAGE_TRACK_COUNT,
+    queryFn: ({ pageParam }) => tracks.listTracks(pageParam, origin),
+    initialPageParam: { offset: 0, limit: MIN_PAGE_TRACK_COUNT },
+    getNextPageParam: (lastPage, _pages, { offset, limit }) =>
+      lastPage.length < limit
+        ? null
+        : { offset: offset + limit, limit: Math.min(2 * limit, MAX_PAGE_TRACK_COUNT) },
     select: ({ pages }) => pages.flat(),
     placeholderData: keepPreviousData,
   });

@@ -25,6 +25,7 @@ export function useSaveWaypoint(
 ): UseMutationResult<void, Error, WaypointDetails> {
   const { waypoints } = useServices();
   return useMutation({
+    meta: { affectedQueries: ['waypoints'] },
     mutationFn: (details) =>
       'waypoint' in target
         ? waypoints.updateWaypoint(target.waypoint.id, details)
@@ -34,5 +35,8 @@ export function useSaveWaypoint(
 
 export function useDeleteWaypoint(): UseMutationResult<void, Error, string> {
   const { waypoints } = useServices();
-  return useMutation({ mutationFn: (id) => waypoints.deleteWaypoint(id) });
+  return useMutation({
+    meta: { affectedQueries: ['waypoints'] },
+    mutationFn: (id) => waypoints.deleteWaypoint(id),
+  });
 }

@@ -21,6 +21,15 @@ async function enterWeight(text: string) {
   await act(async () => fireEvent(screen.getByLabelText('Body weight'), 'blur'));
 }
 
+it('does not read the tracks again after a change', async () => {
+  const listTracks = jest.spyOn(app.services.tracks, 'listTracks');
+
+  await pressControl('Voice cues', 'switch');
+
+  await expectSettings({ voiceCues: false });
+  expect(listTracks).not.toHaveBeenCalled();
+});
+
 describe('weight', () => {
   it('is saved with a decimal comma when the field loses focus', async () => {
     await enterWeight('72,5');
