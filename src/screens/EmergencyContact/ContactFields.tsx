@@ -33,7 +33,7 @@ export function ContactFields({ contact, form }: ContactFieldsProps): ReactEleme
       )}
       <TextField
         label="Phone number"
-        placeholder="+ country code and number"
+        placeholder="With country code"
         hint="Kept only in this phone’s secure storage."
         keyboardType="phone-pad"
         // Autofill would offer the user's own number and name.

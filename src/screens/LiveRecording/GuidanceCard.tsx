@@ -41,8 +41,8 @@ export function GuidanceCard({ guidance, compass, leadsToStart }: GuidanceCardPr
   if (guidance.offRouteM !== null) {
     return (
       <HeadlineCard
-        title={`Off route · ${formatProximity(guidance.offRouteM, units)}`}
-        subtitle={`${bearing} to the route`}
+        title={`Off route · ${keepTogether(formatProximity(guidance.offRouteM, units))}`}
+        subtitle={`Head ${bearing}`}
         symbol={arrow}
         symbolColor="gold"
         backgroundColor="goldTint"

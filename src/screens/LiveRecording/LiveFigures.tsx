@@ -41,7 +41,7 @@ export function LiveFigures({ session, times, eleM, isCompact }: LiveFiguresProp
   const size = isCompact ? 'medium' : 'large';
 
   return (
-    <View style={!isCompact && styles.figures}>
+    <View style={{ gap: isCompact ? SPACING.xs : SPACING.sm }}>
       <View style={styles.mainRow}>
         <Figure
           label={hasPaused ? `Moving · ${formatDuration(times.elapsedS)} elapsed` : 'Time'}
@@ -97,9 +97,8 @@ export function LiveFigures({ session, times, eleM, isCompact }: LiveFiguresProp
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  figures: { gap: SPACING.sm },
   mainRow: { flexDirection: 'row', alignItems: 'center' },
-  mainFigure: { flexGrow: 1, minWidth: '36%' },
+  mainFigure: { flexGrow: 1, minWidth: '32%' },
   divider: {
     width: 1,
     height: '60%',

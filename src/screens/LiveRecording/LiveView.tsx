@@ -17,7 +17,7 @@ import { LiveMap } from './LiveMap';
 import { LiveOverlay } from './LiveOverlay';
 import { RaceCard } from './RaceCard';
 import { RecoverySheet } from './RecoverySheet';
-import type { SaveText } from './SaveSheet/SaveForm';
+import { createSaveTextStore } from './SaveSheet/SaveForm';
 import { SaveSheet } from './SaveSheet/SaveSheet';
 
 /** Below this height the panel shrinks, so that the map keeps its room. */
@@ -39,7 +39,7 @@ export function LiveView({ recording, onLeave, onSaved }: LiveViewProps): ReactE
   const [waypointTarget, setWaypointTarget] = useState<WaypointTarget | null>(null);
   const [stop, setStop] = useState<{ resumesOnClose: boolean } | null>(null);
   // Kept here so that "Keep going" does not lose what was typed.
-  const [saveText, setSaveText] = useState<SaveText>({ name: '', note: '' });
+  const [saveTextStore] = useState(createSaveTextStore);
 
   const { session, target, latestFix, isRecovered } = recording;
   const times = session && getLiveTimes(session, session.isPaused, nowMs + session.clockOffsetMs);
@@ -119,8 +119,7 @@ export function LiveView({ recording, onLeave, onSaved }: LiveViewProps): ReactE
       {session && stop && (
         <SaveSheet
           session={session}
-          text={saveText}
-          onTextChange={setSaveText}
+          textStore={saveTextStore}
           onKeepGoing={closeSaveSheet}
           onSaved={onSaved}
           onDiscarded={onLeave}

@@ -95,7 +95,8 @@ export function RaceCard({ race, ghost, isCompact }: RaceCardProps): ReactElemen
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingHorizontal: 14, paddingVertical: 10, borderRadius: RADIUS.card },
   compact: { paddingVertical: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   headline: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
-  details: { flex: 1 },
+  // Beside a time of several hours in large text, the details move to their own line.
+  details: { flexGrow: 1, flexBasis: 80 },
 });

@@ -68,6 +68,11 @@ it('says when the ghost has finished first', async () => {
   expect(screen.getByText('Ghost finished in 6:40')).toBeOnTheScreen();
 });
 
+it('names the result at the finish', async () => {
+  await raceLoop({});
+  expect(screen.getByLabelText(/^[45]:\d\d New best!/)).toBeOnTheScreen();
+});
+
 it('races without a ghost on a track without a best time', async () => {
   await startRace('Plan');
   await replayFixes(app, simulateRace({ durationS: 20 }));

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -11,26 +12,22 @@ import { FinishChoice } from './FinishChoice';
 import { RepeatChoice } from './RepeatChoice';
 import { ResultCard } from './ResultCard';
 
-export interface SaveText {
-  name: string;
-  note: string;
+/** Holds the typed text outside React state, so that a keystroke renders only the form. */
+export type SaveTextStore = StoreApi<{ name: string; note: string }>;
+
+export function createSaveTextStore(): SaveTextStore {
+  return createStore(() => ({ name: '', note: '' }));
 }
 
 interface SaveFormProps {
   preview: SavePreview;
-  text: SaveText;
-  onTextChange: (text: SaveText) => void;
+  textStore: SaveTextStore;
   isBusy: boolean;
   onSave: (request: SaveRequest) => void;
 }
 
-export function SaveForm({
-  preview,
-  text,
-  onTextChange,
-  isBusy,
-  onSave,
-}: SaveFormProps): ReactElement {
+export function SaveForm({ preview, textStore, isBusy, onSave }: SaveFormProps): ReactElement {
+  const text = useStore(textStore);
   const { onTrack, atFinish, isRecognized } = preview;
   const [joinsTrack, setJoinsTrack] = useState(!isRecognized);
   // Cutting drops points, so it is preselected only when it keeps a win.
@@ -74,7 +71,7 @@ export function SaveForm({
           placeholder="For example, Lake loop"
           returnKeyType="done"
           value={text.name}
-          onChangeText={(name) => onTextChange({ ...text, name })}
+          onChangeText={(name) => textStore.setState({ name })}
           error={hasSubmitted ? nameError : undefined}
         />
       )}
@@ -83,7 +80,7 @@ export function SaveForm({
         placeholder="How did it go?"
         multiline
         value={text.note}
-        onChangeText={(note) => onTextChange({ ...text, note })}
+        onChangeText={(note) => textStore.setState({ note })}
       />
       <Button label="Save" icon="check" isBusy={isBusy} onPress={submitForm} />
     </>

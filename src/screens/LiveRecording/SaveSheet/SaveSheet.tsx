@@ -10,12 +10,11 @@ import { Sheet } from '../../../components/Sheet';
 import { useDiscardRecording, useSavePreview, useSaveRecording } from '../../../hooks/useRecorder';
 import type { SessionView } from '../../../services/recorder/RecordingView';
 import { SPACING } from '../../../theme/tokens';
-import { SaveForm, type SaveText } from './SaveForm';
+import { SaveForm, type SaveTextStore } from './SaveForm';
 
 interface SaveSheetProps {
   session: SessionView;
-  text: SaveText;
-  onTextChange: (text: SaveText) => void;
+  textStore: SaveTextStore;
   onKeepGoing: () => void;
   onSaved: (sessionId: string) => void;
   onDiscarded: () => void;
@@ -23,8 +22,7 @@ interface SaveSheetProps {
 
 export function SaveSheet({
   session,
-  text,
-  onTextChange,
+  textStore,
   onKeepGoing,
   onSaved,
   onDiscarded,
@@ -49,8 +47,7 @@ export function SaveSheet({
         {preview.data && (
           <SaveForm
             preview={preview.data}
-            text={text}
-            onTextChange={onTextChange}
+            textStore={textStore}
             isBusy={saving.isPending || preview.isPlaceholderData}
             onSave={saving.mutate}
           />
