@@ -24,6 +24,7 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  ignoresDoubleTap?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,6 +36,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isBusy = false,
+  ignoresDoubleTap,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -44,6 +46,7 @@ export function Button({
       label={label}
       onPress={onPress}
       disabled={isDisabled || isBusy}
+      ignoresDoubleTap={ignoresDoubleTap}
       aria-busy={isBusy}
       style={[
         styles.button,

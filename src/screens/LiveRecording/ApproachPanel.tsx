@@ -48,10 +48,17 @@ export function ApproachPanel({ recording, onCancelled }: ApproachPanelProps): R
           label="Cancel"
           variant="secondary"
           isBusy={cancellation.isPending}
+          ignoresDoubleTap
           onPress={() => cancellation.mutate()}
           style={styles.cancel}
         />
-        <Button label="Start anyway" icon="play" onPress={startSession} style={styles.start} />
+        <Button
+          label="Start anyway"
+          icon="play"
+          ignoresDoubleTap
+          onPress={startSession}
+          style={styles.start}
+        />
       </View>
     </>
   );

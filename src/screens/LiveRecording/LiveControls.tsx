@@ -39,6 +39,7 @@ export function LiveControls({
         icon={isPaused ? 'play' : 'pause'}
         variant={isPaused ? 'primary' : 'secondary'}
         isCompact={isCompact}
+        ignoresDoubleTap
         onPress={isPaused ? resumeRecording : pauseRecording}
         style={styles.button}
       />
@@ -47,6 +48,7 @@ export function LiveControls({
         icon="stop"
         variant={isPaused ? 'secondary' : 'primary'}
         isCompact={isCompact}
+        ignoresDoubleTap
         onPress={onStop}
         style={styles.button}
       />
