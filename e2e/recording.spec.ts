@@ -38,7 +38,9 @@ test('a tap outside the Save sheet resumes the recording', async ({ preview, pag
 test('a tap outside a sheet asks before it drops typed text', async ({ preview, page }) => {
   await recordFreely(preview, 30, { library: 'empty' });
   await preview.press('Add waypoint');
-  await page.getByLabel('Name').fill('Spring');
+  // Unlike `fill`, a click waits until the sheet has opened and its backdrop takes taps.
+  await page.getByLabel('Name').click();
+  await page.keyboard.type('Spring');
 
   await page.mouse.click(195, 200);
   await preview.press('Keep editing');

@@ -46,7 +46,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
 /** Hides the screen behind a sheet from VoiceOver. */
 function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, useStyles().container]}>
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, useStyles().container]}>
       {children}
     </View>
   );

@@ -8,8 +8,12 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IsInSheetContext } from './Sheet';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<
+  TextInputProps,
+  'style' | 'defaultValue' | 'onFocus' | 'onBlur'
+> {
   label: string;
+  value: string;
   error?: string;
   /** Shown below the input while there is no error. */
   hint?: string;

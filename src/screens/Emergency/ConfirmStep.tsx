@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -23,7 +23,6 @@ interface ConfirmStepProps {
 /** Shows the message before the composer opens, also while the alert waits for a position. */
 export function ConfirmStep({ flow, onCancel }: ConfirmStepProps): ReactElement {
   const { step, location, recipient } = flow;
-  const [initialPlaceName] = useState(flow.placeName);
   const isWaiting = step === 'waiting';
   const question =
     location.fix === null && location.status !== 'locating'
@@ -54,8 +53,7 @@ export function ConfirmStep({ flow, onCancel }: ConfirmStepProps): ReactElement 
       <TextField
         label="Place name (optional)"
         placeholder="For example, north ridge"
-        // Props reach a sheet one render late, so a controlled value would drop fast keystrokes.
-        defaultValue={initialPlaceName}
+        value={flow.placeName}
         onChangeText={flow.setPlaceName}
         maxLength={MAX_PLACE_NAME_LENGTH}
         returnKeyType="done"

@@ -26,7 +26,6 @@ export function SetupStep({
   onInputChange,
   onCancel,
 }: SetupStepProps): ReactElement {
-  // The form state is inside the sheet, because late props would drop fast keystrokes.
   const form = useContactForm(contact);
   useEffect(() => onInputChange(form.isChanged), [form.isChanged, onInputChange]);
 
