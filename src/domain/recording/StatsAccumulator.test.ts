@@ -121,6 +121,20 @@ describe('elevation', () => {
     expectInRange(computeStats(points).ascentM, 475, 500);
   });
 
+  it.each([
+    ['ascentM', 0.3],
+    ['descentM', -0.3],
+  ])('includes the end of a steep slope in %s', (field, grade) => {
+    const getEleM = (distanceM) => grade * distanceM;
+    const points = simulatePoints({ speedMps: 1, durationS: 500, getEleM });
+    expectInRange(computeStats(points)[field], 138, 150);
+  });
+
+  it('does not count the top of a climb twice', () => {
+    const getEleM = (distanceM) => Math.min(100, Math.max(0, distanceM - 200) / 5);
+    expectInRange(computeStats(simulatePoints({ durationS: 400, getEleM })).ascentM, 97, 100.1);
+  });
+
   it('ignores changes below 3 m', () => {
     const points = simulatePoints({
       durationS: 2000,
