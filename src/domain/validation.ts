@@ -11,7 +11,7 @@ export const MIN_SAMPLE_INTERVAL_S = 1;
 export const MAX_SAMPLE_INTERVAL_S = 10;
 
 /** Returns a schema for a trimmed name of 1 to `maxLength` code points. */
-export function createNameSchema(maxLength: number): z.ZodString {
+function createNameSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()

@@ -1,4 +1,4 @@
-import { interpolateField } from '../interpolation';
+import { findMovingTimeS } from '../charts/profileSeries';
 import type { RaceResult } from '../race/raceStatus';
 import type { LiveSnapshot } from '../recording/LiveSession';
 import type { Profile } from '../recording/ProfileSample';
@@ -43,9 +43,8 @@ function getLead(previousLead: Lead | null, timeDeltaS: number | null): Lead | n
 }
 
 function getSplitTimeS(profile: Profile, splitNumber: number, splitLengthM: number): number {
-  const getTimeS = (count: number): number =>
-    interpolateField(profile, 'distanceM', 'movingTimeS', count * splitLengthM);
-  return getTimeS(splitNumber) - getTimeS(splitNumber - 1);
+  const endM = splitNumber * splitLengthM;
+  return findMovingTimeS(profile, endM) - findMovingTimeS(profile, endM - splitLengthM);
 }
 
 /** Decides what to say about the changes since `previous`. Of several splits, only the last counts. */

@@ -1,7 +1,7 @@
 import { getDistanceM, isValidCoordinate } from '../geodesy';
 import type { Fix, TrackPoint } from '../model';
 
-export const MAX_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 export const MAX_SPEED_MPS = 60;
 const REPLACEMENT_FIX_COUNT = 3;
 /** Fix timestamps jitter, so a fix may be this much earlier than the sampling interval asks. */
