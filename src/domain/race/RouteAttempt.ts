@@ -10,6 +10,8 @@ export const FINISH_RADIUS_M = 50;
 
 /** The finish is declared this far before the end, where GPS noise would otherwise hide it. */
 const FINISH_LEAD_M = 10;
+/** An athlete who stops this close to the end has finished, because GPS cannot tell otherwise. */
+const MAX_STOP_DISTANCE_M = 25;
 /** An athlete this much farther from the end than at the closest approach has passed it. */
 const RETREAT_M = 15;
 /** Passing the end is a finish only after this distance, or after half of a shorter route. */
@@ -93,6 +95,12 @@ export class RouteAttempt {
       }
     }
     this.detectFinish(sample);
+  }
+
+  /** Called in place of `addSample` while the athlete stands still. */
+  handleStop(): void {
+    if (this.remainingM <= MAX_STOP_DISTANCE_M)
+      this.finish ??= this.closestApproach?.finish ?? null;
   }
 
   getResult(): AttemptResult {

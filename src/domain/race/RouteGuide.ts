@@ -30,7 +30,8 @@ export class RouteGuide {
 
   /** Progress holds while `isStationary`, so that GPS drift does not move it. */
   addSample(sample: ProfileSample, isStationary: boolean): void {
-    if (!isStationary) this.attempt.addSample(sample);
+    if (isStationary) this.attempt.handleStop();
+    else this.attempt.addSample(sample);
 
     const distanceM = this.attempt.finish ? 0 : this.getDistanceToRouteM(sample);
     this.leftCorridorAtT = distanceM > CORRIDOR_M ? (this.leftCorridorAtT ?? sample.t) : null;

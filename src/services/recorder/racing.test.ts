@@ -95,6 +95,15 @@ describe('during the race', () => {
     expectInRange(getTimeDeltaS(), 98, 102);
   });
 
+  it.each([
+    [15, true],
+    [40, false],
+  ])('after a stop %d m before the end, isFinished is %s', async (remainingM, expected) => {
+    const getSpeedMps = (_, distanceM) => (distanceM < 1500 - remainingM ? 3 : 0);
+    await recordFixes(app, simulateRace({ speedMps: getSpeedMps, durationS: 520 }), race);
+    expect(getSessionView(app).guidance.isFinished).toBe(expected);
+  });
+
   it('has no ghost on a track without a best time', async () => {
     const trackId = await seedRoute(app.services, 'Plan', BEST_POINTS);
     await recordFixes(app, simulateRace({ durationS: 20 }), { ...race, trackId });
